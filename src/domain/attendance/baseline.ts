@@ -1,0 +1,49 @@
+import { updateById } from "../collections";
+import { shiftDate, type IsoDate } from "../dates";
+import { hasEnded, listOccurrences } from "../schedule/occurrences";
+import type { AppData, Subject } from "../schema";
+import type { DateTime } from "../times";
+
+/** The college portal's numbers for one subject. */
+export type Baseline = Pick<Subject, "baseAttended" | "baseHeld" | "baseAsOf">;
+
+/** True when the portal's numbers already count the subject's classes on `date`. */
+export function isInBaseline({ baseAsOf }: Baseline, date: IsoDate): boolean {
+  return baseAsOf !== null && date <= baseAsOf;
+}
+
+export function setBaseline(data: AppData, subjectId: string, changes: Partial<Baseline>): AppData {
+  return { ...data, subjects: updateById<Subject>(data.subjects, subjectId, changes) };
+}
+
+/** True when an undated baseline could count one of the subject's classes a second time. */
+export function hasClassHistory(data: AppData, subjectId: string, now: DateTime): boolean {
+  return (
+    data.sessions.some((session) => session.subjectId === subjectId) ||
+    listOccurrences(data, data.semester.startDate, now.date).some(
+      (occurrence) => occurrence.subjectId === subjectId && hasEnded(occurrence, now),
+    )
+  );
+}
+
+function countUnmarkedBefore(data: AppData, today: IsoDate): Map<string, number> {
+  const counts = new Map<string, number>();
+  const occurrences = listOccurrences(data, data.semester.startDate, shiftDate(today, -1));
+  for (const { subjectId, session } of occurrences) {
+    if (!session) counts.set(subjectId, (counts.get(subjectId) ?? 0) + 1);
+  }
+  return counts;
+}
+
+/** Ids of the subjects with an undated baseline that gained past classes from a timetable change. */
+export function findAmbiguousBaselines(before: AppData, after: AppData, today: IsoDate): string[] {
+  if (before.slots === after.slots && before.semester === after.semester) return [];
+  const undated = after.subjects.filter(({ baseHeld, baseAsOf }) => baseHeld > 0 && !baseAsOf);
+  if (undated.length === 0) return [];
+
+  const countsBefore = countUnmarkedBefore(before, today);
+  const countsAfter = countUnmarkedBefore(after, today);
+  return undated
+    .map((subject) => subject.id)
+    .filter((id) => (countsAfter.get(id) ?? 0) > (countsBefore.get(id) ?? 0));
+}

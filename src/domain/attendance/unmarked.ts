@@ -1,0 +1,30 @@
+import type { IsoDate } from "../dates";
+import { hasEnded, listOccurrences, type Occurrence } from "../schedule/occurrences";
+import type { AppData } from "../schema";
+import { getSubject } from "../subjects/lookup";
+import type { DateTime } from "../times";
+import { isInBaseline } from "./baseline";
+
+/** Classes in the range that no figure counts yet: without a session, and outside the baseline. */
+export function listUncounted(data: AppData, startDate: IsoDate, endDate: IsoDate): Occurrence[] {
+  return listOccurrences(data, startDate, endDate).filter(
+    ({ session, subjectId, date }) => !session && !isInBaseline(getSubject(data, subjectId), date),
+  );
+}
+
+/** Classes that have ended and still need a mark, oldest first. */
+export function listUnmarked(data: AppData, now: DateTime): Occurrence[] {
+  return listUncounted(data, data.semester.startDate, now.date).filter((occurrence) =>
+    hasEnded(occurrence, now),
+  );
+}
+
+/** Unmarked periods from `today` to the semester's end, by subject id. */
+export function countRemainingPeriods(data: AppData, today: IsoDate): Map<string, number> {
+  // A subject without slots gets no entry: its remaining classes are unknown, not 0.
+  const counts = new Map(data.slots.map((slot) => [slot.subjectId, 0]));
+  for (const { subjectId, weight } of listUncounted(data, today, data.semester.endDate)) {
+    counts.set(subjectId, (counts.get(subjectId) ?? 0) + weight);
+  }
+  return counts;
+}
