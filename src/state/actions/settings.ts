@@ -1,0 +1,22 @@
+import { setStudentBatch } from "../../domain/schedule/batches";
+import type { Profile } from "../../domain/schema";
+import {
+  applyProfileSettings,
+  updateProfile,
+  type ProfileSettings,
+} from "../../domain/semester/settings";
+import type { ActionContext } from "./context";
+
+export interface SettingsActions {
+  saveProfileSettings(settings: ProfileSettings): boolean;
+  selectTheme(theme: Profile["theme"]): void;
+  selectBatch(batch: string): void;
+}
+
+export function createSettingsActions({ commit }: ActionContext): SettingsActions {
+  return {
+    saveProfileSettings: (settings) => commit((data) => applyProfileSettings(data, settings)),
+    selectTheme: (theme) => commit((data) => updateProfile(data, { theme })),
+    selectBatch: (batch) => commit((data, now) => setStudentBatch(data, batch, now.date)),
+  };
+}

@@ -1,0 +1,133 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { loadStoredData, type LoadResult } from "../db/load";
+import { createSaveQueue, type SaveData } from "../db/save";
+import { findAmbiguousBaselines } from "../domain/attendance/baseline";
+import { assertWithinCapacity } from "../domain/capacity";
+import { RuleError } from "../domain/errors";
+import type { AppData } from "../domain/schema";
+import { createInitialData } from "../domain/semester/initialData";
+import { toDateTime, type DateTime } from "../domain/times";
+import type { Device } from "../types/device";
+
+export interface Notice {
+  message: string;
+  tone: "info" | "error";
+}
+
+export interface UndoOffer {
+  message: string;
+  previousData: AppData;
+}
+
+export type DataTransform = (data: AppData, now: DateTime) => AppData;
+
+export interface CommitOptions {
+  /** Offers Undo under this message until the next change. */
+  undoMessage?: string;
+  /** The result is unrelated to the old data, as in a restore, so the two are not compared. */
+  isReplacement?: boolean;
+}
+
+export interface StoreState {
+  isLoaded: boolean;
+  /** Set while stored data is unreadable. The first commit is the student's choice, and clears it. */
+  failedLoad: LoadResult | null;
+  hasSaveFailed: boolean;
+  data: AppData;
+  now: DateTime;
+  uses24HourFormat: boolean;
+  notice: Notice | null;
+  undoOffer: UndoOffer | null;
+  /** Subjects for which the student must say which day the portal's numbers run up to. */
+  ambiguousBaselineIds: string[];
+  load(): Promise<void>;
+  /** The one write path. Returns false when a rule refused the change, which a notice explains. */
+  commit(transform: DataTransform, options?: CommitOptions): boolean;
+  undo(): void;
+  save(): Promise<void>;
+  refreshClock(): void;
+  showNotice(message: string, tone?: Notice["tone"]): void;
+  dismissNotice(): void;
+  dismissUndoOffer(): void;
+  dismissBaselinePrompt(): void;
+}
+
+export type AppStore = StoreApi<StoreState>;
+
+export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clock">): AppStore {
+  const launchTime = toDateTime(clock.now());
+  let saveData: SaveData = () => Promise.reject(new Error("save() was called before load()"));
+
+  return createStore<StoreState>((set, get) => ({
+    isLoaded: false,
+    failedLoad: null,
+    hasSaveFailed: false,
+    data: createInitialData(launchTime.date),
+    now: launchTime,
+    uses24HourFormat: clock.uses24HourFormat(),
+    notice: null,
+    undoOffer: null,
+    ambiguousBaselineIds: [],
+
+    async load() {
+      const result = await loadStoredData(storage, get().now.date);
+      saveData = createSaveQueue(storage, result);
+      if (result.isNewerFormat || result.unreadableNames.length > 0) {
+        set({ isLoaded: true, failedLoad: result });
+        return;
+      }
+      set({ isLoaded: true, failedLoad: null, data: result.data });
+      if (result.hasJournal) await get().save();
+    },
+
+    commit(transform, { undoMessage, isReplacement = false } = {}) {
+      get().refreshClock();
+      const { data: previousData, now } = get();
+      let data: AppData;
+      try {
+        data = transform(previousData, now);
+        assertWithinCapacity(data);
+      } catch (error) {
+        if (!(error instanceof RuleError)) throw error;
+        get().showNotice(error.userMessage, "error");
+        return false;
+      }
+      if (data === previousData) return true;
+
+      const undoOffer = undoMessage ? { message: undoMessage, previousData } : null;
+      set({ data, undoOffer, notice: null, failedLoad: null });
+      void get().save();
+
+      const subjectIds = isReplacement ? [] : findAmbiguousBaselines(previousData, data, now.date);
+      if (subjectIds.length > 0) set({ ambiguousBaselineIds: subjectIds });
+      return true;
+    },
+
+    undo() {
+      const { undoOffer, commit } = get();
+      if (undoOffer) commit(() => undoOffer.previousData, { isReplacement: true });
+    },
+
+    async save() {
+      try {
+        await saveData(get().data);
+        if (get().hasSaveFailed) set({ hasSaveFailed: false });
+      } catch {
+        set({ hasSaveFailed: true });
+      }
+    },
+
+    refreshClock() {
+      const now = toDateTime(clock.now());
+      const previous = get().now;
+      // The wall clock is compared too, because a change of time zone keeps the timestamp.
+      if (now.timestamp === previous.timestamp && now.time === previous.time) return;
+      set({ now, uses24HourFormat: clock.uses24HourFormat() });
+    },
+
+    showNotice: (message, tone = "info") => set({ notice: { message, tone } }),
+    dismissNotice: () => set({ notice: null }),
+    dismissUndoOffer: () => set({ undoOffer: null }),
+    dismissBaselinePrompt: () => set({ ambiguousBaselineIds: [] }),
+  }));
+}
