@@ -1,0 +1,101 @@
+import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
+import { toStorageEntries } from "../../dev/samples/storeSample";
+import { DEV_SETTINGS_KEY } from "../../dev/settings";
+
+export { expect };
+
+/** Returns a list that collects every console error, uncaught error and outside request. */
+export async function collectViolations(context: BrowserContext) {
+  const violations: string[] = [];
+  context.on("weberror", (webError) => violations.push(`Uncaught: ${webError.error().stack}`));
+  context.on("console", (message) => {
+    if (message.type() === "error") violations.push(`Console error: ${message.text()}`);
+  });
+  await context.route(
+    (url) => url.protocol.startsWith("http") && url.hostname !== "127.0.0.1",
+    (route) => {
+      violations.push(`Outside request: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  return violations;
+}
+
+export const test = base.extend<{ violations: string[]; secondPage: Page }>({
+  violations: [
+    async ({ context }, provide) => {
+      const violations = await collectViolations(context);
+      await provide(violations);
+      expect(violations).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** A page in a separate browser profile, which stands for a second phone. */
+  secondPage: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const violations = await collectViolations(context);
+    await provide(await context.newPage());
+    await context.close();
+    expect(violations).toEqual([]);
+  },
+});
+
+export async function updateDevSettings(page: Page, changes) {
+  await page.evaluate(
+    ([key, values]) => {
+      sessionStorage.setItem(
+        key,
+        JSON.stringify({ ...JSON.parse(sessionStorage.getItem(key)), ...values }),
+      );
+    },
+    [DEV_SETTINGS_KEY, changes],
+  );
+}
+
+/** Sets the app's clock to `localTime`, from which it keeps running. */
+async function setClock(page: Page, localTime: string) {
+  const clockOffsetMs = await page.evaluate(
+    (time) => new Date(time).getTime() - Date.now(),
+    localTime,
+  );
+  await updateDevSettings(page, { clockOffsetMs });
+}
+
+/** Launches the app with `data` in storage, or as a fresh install without it. */
+export async function launchApp(
+  page: Page,
+  { data = null, time = "2027-01-04T08:00", settings = {}, rawEntries = [] } = {},
+) {
+  // A document of the app's origin, on which storage can be prepared before the app starts.
+  await page.goto("/metadata.json");
+  await page.evaluate(
+    (entries) => {
+      localStorage.clear();
+      for (const [key, value] of entries) localStorage.setItem(key, value);
+    },
+    [...(data ? toStorageEntries(data) : []), ...rawEntries],
+  );
+  await setClock(page, time);
+  await updateDevSettings(page, settings);
+  await page.goto("/");
+}
+
+export async function relaunchApp(page: Page, localTime: string) {
+  await setClock(page, localTime);
+  await page.reload();
+}
+
+/** Returns from the background at `localTime`, without a reload. */
+export async function resumeApp(page: Page, localTime: string) {
+  await setClock(page, localTime);
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+}
+
+export function readCollection(page: Page, name: string) {
+  return page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `leeway:${name}`);
+}
+
+export function readStorage(page: Page) {
+  return page.evaluate(() => ({ ...localStorage }));
+}

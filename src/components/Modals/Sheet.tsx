@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE } from "../../constants/tokens";
+import { createStyleHook } from "../../hooks/usePalette";
+import { NoticeBar } from "../NoticeBar";
+import { IconButton } from "../UI/IconButton";
+import { Column, Row } from "../UI/Layout";
+import { Text } from "../UI/Text";
+import { DiscardDialog } from "./DiscardDialog";
+import { ModalFrame } from "./ModalFrame";
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** When true, dismissing the sheet asks before it discards the edits. */
+  hasEdits?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  hasEdits,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasEdits ? (): void => setIsConfirmingDiscard(true) : onClose;
+
+  return (
+    <ModalFrame title={title} position="bottom" onClose={requestClose}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.md }]}>
+        <Row style={styles.header}>
+          <Column fill>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="label" color="muted">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          <IconButton icon="close" label="Close" onPress={requestClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <NoticeBar showsErrorsOnly />
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
+    </ModalFrame>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.surface,
+  },
+  header: { paddingTop: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  footer: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+}));

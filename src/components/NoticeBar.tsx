@@ -1,0 +1,89 @@
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
+import { RADIUS, SPACE } from "../constants/tokens";
+import { createStyleHook } from "../hooks/usePalette";
+import { useServices } from "../hooks/contexts";
+import { useStoreValue } from "../hooks/useStore";
+import type { Notice } from "../state/store";
+import { Button } from "./UI/Button";
+import { Icon } from "./UI/Icon";
+import { IconButton } from "./UI/IconButton";
+import { Row } from "./UI/Layout";
+import { Text } from "./UI/Text";
+
+const NOTICE_TIMEOUT_MS = { info: 4_000, error: 10_000 };
+
+/** Takes its own space in the layout, so that it never covers a control. */
+export function NoticeBar({ showsErrorsOnly = false }: { showsErrorsOnly?: boolean }): ReactNode {
+  const { save, undo, dismissNotice, dismissUndoOffer } = useServices().store.getState();
+  const hasSaveFailed = useStoreValue((state) => state.hasSaveFailed);
+  const notice = useStoreValue((state) => state.notice);
+  const undoOffer = useStoreValue((state) => state.undoOffer);
+
+  useEffect(() => {
+    if (!notice) return undefined;
+    const timer = setTimeout(dismissNotice, NOTICE_TIMEOUT_MS[notice.tone]);
+    return () => clearTimeout(timer);
+  }, [notice, dismissNotice]);
+
+  return (
+    <>
+      {hasSaveFailed && (
+        <NoticeRow tone="error" message="Could not save">
+          <Button variant="link" label="Retry" onPress={save} />
+        </NoticeRow>
+      )}
+      {notice && (notice.tone === "error" || !showsErrorsOnly) && (
+        <NoticeRow {...notice} onDismiss={dismissNotice} />
+      )}
+      {undoOffer && !notice && !showsErrorsOnly && (
+        <NoticeRow tone="info" message={undoOffer.message} onDismiss={dismissUndoOffer}>
+          <Button variant="link" label="Undo" onPress={undo} />
+        </NoticeRow>
+      )}
+    </>
+  );
+}
+
+interface NoticeRowProps extends Notice {
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+function NoticeRow({ message, tone, onDismiss, children }: NoticeRowProps): ReactNode {
+  const styles = useStyles();
+  const isError = tone === "error";
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <Row
+      role={isError ? "alert" : "status"}
+      style={[styles.bar, isError && styles.error, onDismiss && styles.dismissible]}
+    >
+      <Icon
+        name={isError ? "alert-circle" : "checkmark-circle"}
+        color={isError ? "danger" : "success"}
+      />
+      <Text variant="label" fill style={styles.message}>
+        {message}
+      </Text>
+      {children}
+      {onDismiss && <IconButton icon="close" color="muted" label="Dismiss" onPress={onDismiss} />}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  bar: {
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.raised,
+  },
+  error: { borderColor: palette.danger },
+  dismissible: { paddingRight: 0 },
+  message: { paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { getMeridiem, parseTimeInput, type TimeInput } from "../../domain/input/time";
+import { MINUTES_PER_DAY, toClockTime, toMinutes, type ClockTime } from "../../domain/times";
+import { useTimeFormat } from "../../hooks/useTimeFormat";
+import { Button } from "./Button";
+import { Column } from "./Layout";
+import { Text } from "./Text";
+import { TextField } from "./TextField";
+
+interface TimeFieldProps {
+  label: string;
+  value: TimeInput;
+  onChange: (value: TimeInput) => void;
+  error?: string | false;
+  fill?: boolean;
+}
+
+function toggleMeridiem(time: ClockTime): ClockTime {
+  return toClockTime((toMinutes(time) + MINUTES_PER_DAY / 2) % MINUTES_PER_DAY);
+}
+
+/** Takes a time as people type it, and shows how it was read. */
+export function TimeField({ label, value, onChange, error, fill }: TimeFieldProps): ReactNode {
+  const timeFormat = useTimeFormat();
+  const time = parseTimeInput(value).value;
+  const needsFormatting = time !== undefined && timeFormat.toInput(time).text !== value.text;
+
+  return (
+    <Column gap="xs" fill={fill}>
+      <TextField
+        label={label}
+        value={value.text}
+        error={error}
+        placeholder="h:mm"
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        selectTextOnFocus
+        onChangeText={(text) => onChange({ text, meridiem: null })}
+        trailing={
+          time !== undefined && (
+            <Button
+              variant="link"
+              label={getMeridiem(time)}
+              accessibilityLabel={`${getMeridiem(time)}, change to ${timeFormat.formatTime(toggleMeridiem(time))}`}
+              onPress={() => onChange(timeFormat.toInput(toggleMeridiem(time)))}
+            />
+          )
+        }
+      />
+      {needsFormatting && (
+        <Text variant="caption" color="muted" aria-live="polite">
+          Reads as {timeFormat.formatTime(time)}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+export interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button by default, dimmed while pressed or disabled. */
+export function Touchable({
+  role = "button",
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

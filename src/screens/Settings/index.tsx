@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { ProfilePhoto } from "../../components/ProfilePhoto";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { Card } from "../../components/UI/Card";
+import { IconTile } from "../../components/UI/IconTile";
+import { InlineMessage } from "../../components/UI/InlineMessage";
+import { ListRow } from "../../components/UI/ListRow";
+import { ToggleRow } from "../../components/UI/ToggleRow";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useActions, useAppData } from "../../hooks/useStore";
+import { createSettingsActions } from "../../state/actions/settings";
+import { formatDateRange } from "../../utils/dateText";
+import { BatchRow } from "./components/BatchRow";
+import { LinkRow } from "./components/LinkRow";
+import { SettingsGroup } from "./components/SettingsGroup";
+
+export default function Settings(): ReactNode {
+  const navigation = useAppNavigation();
+  const { profile, semester } = useAppData();
+  const { selectTheme } = useActions(createSettingsActions);
+  const semesterDates = formatDateRange(semester.startDate, semester.endDate);
+
+  return (
+    <Screen isTab header={<ScreenHeader title="Settings" />}>
+      <Card isList>
+        <ListRow
+          title={profile.name}
+          detail={`${semesterDates} · danger line ${profile.defaultTarget}%`}
+          leading={<ProfilePhoto name={profile.name} photoUri={profile.photoUri} size={56} />}
+          onPress={() => navigation.navigate("Profile")}
+        />
+      </Card>
+
+      <SettingsGroup title="Preferences">
+        <ToggleRow
+          title="Dark neon"
+          detail="Theme"
+          leading={<IconTile icon="moon" color="secondary" />}
+          isOn={profile.theme === "dark"}
+          onChange={(isDark) => selectTheme(isDark ? "dark" : "light")}
+        />
+      </SettingsGroup>
+
+      <SettingsGroup title="Semester">
+        <LinkRow
+          route="Profile"
+          icon="calendar"
+          color="primary"
+          title="Dates and default target"
+          detail={`${semesterDates} · ${profile.defaultTarget}%`}
+        />
+        <BatchRow />
+      </SettingsGroup>
+
+      <InlineMessage
+        isCentered
+        icon="lock-closed-outline"
+        text="No account. Everything stays on this phone."
+      />
+    </Screen>
+  );
+}
