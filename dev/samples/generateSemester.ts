@@ -7,7 +7,11 @@ import { addSlot } from "../../src/domain/schedule/slotEdits";
 import type { AppData, Status } from "../../src/domain/schema";
 import { createInitialData } from "../../src/domain/semester/initialData";
 import { setSemesterDates, updateProfile } from "../../src/domain/semester/settings";
-import { addSubject, getNextColor } from "../../src/domain/subjects/subjectEdits";
+import {
+  addSubject,
+  getNextColor,
+  NEW_SUBJECT_DEFAULTS,
+} from "../../src/domain/subjects/subjectEdits";
 import { toDateTime, type DateTime } from "../../src/domain/times";
 import type { SampleSubject } from "./timetables";
 
@@ -19,7 +23,6 @@ const SLOT_DEFAULTS = {
   weeks: "all",
   batch: "",
 } as const;
-const SUBJECT_DEFAULTS = { target: null, baseAttended: 0, baseHeld: 0, baseAsOf: null };
 
 /** The Park–Miller generator: a repeatable sequence in (0, 1). */
 export function createRandom(seed: number): () => number {
@@ -50,7 +53,7 @@ export function createSemester(
   for (const { name, code, slots } of timetable) {
     const added = addSubject(
       data,
-      { name, code, color: getNextColor(data.subjects), ...SUBJECT_DEFAULTS },
+      { name, code, color: getNextColor(data.subjects), ...NEW_SUBJECT_DEFAULTS },
       now,
     );
     data = slots.reduce(

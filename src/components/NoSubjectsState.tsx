@@ -12,6 +12,12 @@ export function NoSubjectsState({ message }: { message: string }): ReactNode {
         label="Add your first subject"
         onPress={() => navigation.navigate("SubjectEditor")}
       />
+      <Button
+        variant="outline"
+        icon="qr-code-outline"
+        label="Import classmate timetable"
+        onPress={() => navigation.navigate("ImportTimetable")}
+      />
     </EmptyState>
   );
 }

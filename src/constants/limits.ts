@@ -2,6 +2,8 @@ export const LIMITS = {
   subjects: 60,
   slots: 600,
   sessions: 8_000,
+  /** Holidays, and separately swaps. More than the longest semester has days. */
+  calendarEntries: 1_000,
   semesterMonths: 18,
   archivedSemesters: 20,
   nameLength: 40,

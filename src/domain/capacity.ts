@@ -6,6 +6,8 @@ const CAPACITIES = [
   { collection: "subjects", limit: LIMITS.subjects, unit: "subjects a semester" },
   { collection: "slots", limit: LIMITS.slots, unit: "weekly classes a semester" },
   { collection: "sessions", limit: LIMITS.sessions, unit: "records a semester" },
+  { collection: "holidays", limit: LIMITS.calendarEntries, unit: "holidays a semester" },
+  { collection: "swaps", limit: LIMITS.calendarEntries, unit: "swapped days a semester" },
   { collection: "archive", limit: LIMITS.archivedSemesters, unit: "past semesters" },
 ] as const;
 

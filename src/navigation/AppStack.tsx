@@ -17,8 +17,11 @@ const BaselineDateSheet = createDeferredComponent(
   () => import("../components/Modals/BaselineDateSheet"),
 );
 const DataRecovery = createDeferredComponent(() => import("../screens/DataRecovery"));
+const ImportTimetable = createDeferredComponent(() => import("../screens/ImportTimetable"));
+const PortalNumbers = createDeferredComponent(() => import("../screens/PortalNumbers"));
 const Profile = createDeferredComponent(() => import("../screens/Profile"));
 const Setup = createDeferredComponent(() => import("../screens/Setup"));
+const ShareTimetable = createDeferredComponent(() => import("../screens/ShareTimetable"));
 const SubjectEditor = createDeferredComponent(() => import("../screens/SubjectEditor"));
 const Timetable = createDeferredComponent(() => import("../screens/Timetable"));
 const Welcome = createDeferredComponent(() => import("../screens/Welcome"));
@@ -65,8 +68,14 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
             <Stack.Screen name="Profile" component={Profile} />
             <Stack.Screen name="SubjectEditor" component={SubjectEditor} />
             <Stack.Screen name="Timetable" component={Timetable} />
+            <Stack.Screen name="ShareTimetable" component={ShareTimetable} />
           </>
         )}
+        {/* The key closes these screens when the phase changes. */}
+        <Stack.Group navigationKey={phase}>
+          <Stack.Screen name="ImportTimetable" component={ImportTimetable} />
+          <Stack.Screen name="PortalNumbers" component={PortalNumbers} />
+        </Stack.Group>
       </Stack.Navigator>
       {ambiguousBaselineIds.length > 0 && <BaselineDateSheet subjectIds={ambiguousBaselineIds} />}
     </NavigationContainer>

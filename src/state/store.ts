@@ -40,6 +40,8 @@ export interface StoreState {
   undoOffer: UndoOffer | null;
   /** Subjects for which the student must say which day the portal's numbers run up to. */
   ambiguousBaselineIds: string[];
+  /** A code of the other kind, on its way from Import to Restore or the reverse. */
+  pendingCode: string;
   load(): Promise<void>;
   /** The one write path. Returns false when a rule refused the change, which a notice explains. */
   commit(transform: DataTransform, options?: CommitOptions): boolean;
@@ -50,6 +52,7 @@ export interface StoreState {
   dismissNotice(): void;
   dismissUndoOffer(): void;
   dismissBaselinePrompt(): void;
+  setPendingCode(code: string): void;
 }
 
 export type AppStore = StoreApi<StoreState>;
@@ -68,6 +71,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
     notice: null,
     undoOffer: null,
     ambiguousBaselineIds: [],
+    pendingCode: "",
 
     async load() {
       const result = await loadStoredData(storage, get().now.date);
@@ -128,6 +132,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
     showNotice: (message, tone = "info") => set({ notice: { message, tone } }),
     dismissNotice: () => set({ notice: null }),
     dismissUndoOffer: () => set({ undoOffer: null }),
+    setPendingCode: (pendingCode) => set({ pendingCode }),
     dismissBaselinePrompt: () => set({ ambiguousBaselineIds: [] }),
   }));
 }

@@ -12,8 +12,19 @@ export function isInBaseline({ baseAsOf }: Baseline, date: IsoDate): boolean {
   return baseAsOf !== null && date <= baseAsOf;
 }
 
-export function setBaseline(data: AppData, subjectId: string, changes: Partial<Baseline>): AppData {
-  return { ...data, subjects: updateById<Subject>(data.subjects, subjectId, changes) };
+export interface BaselineUpdate {
+  subjectId: string;
+  baseline: Partial<Baseline>;
+}
+
+export function setBaselines(data: AppData, updates: readonly BaselineUpdate[]): AppData {
+  return updates.reduce(
+    (updated, { subjectId, baseline }) => ({
+      ...updated,
+      subjects: updateById<Subject>(updated.subjects, subjectId, baseline),
+    }),
+    data,
+  );
 }
 
 /** True when an undated baseline could count one of the subject's classes a second time. */

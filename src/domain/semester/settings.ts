@@ -1,9 +1,19 @@
 import type { IsoDate } from "../dates";
 import { RuleError } from "../errors";
-import { getSemesterDatesError, type AppData, type Profile, type SemesterDates } from "../schema";
+import {
+  getSemesterDatesError,
+  type AppData,
+  type Profile,
+  type Semester,
+  type SemesterDates,
+} from "../schema";
 
 export function updateProfile(data: AppData, changes: Partial<Profile>): AppData {
   return { ...data, profile: { ...data.profile, ...changes } };
+}
+
+export function updateSemester(data: AppData, changes: Partial<Semester>): AppData {
+  return { ...data, semester: { ...data.semester, ...changes } };
 }
 
 /** Moves the catch-up cursor back to the start of `date`, unless it is already earlier. */
@@ -14,10 +24,11 @@ export function rewindCatchUp(data: AppData, date: IsoDate): AppData {
 
 /** Deletes nothing: sessions outside the new dates still count. */
 export function setSemesterDates(data: AppData, { startDate, endDate }: SemesterDates): AppData {
+  if (startDate === data.semester.startDate && endDate === data.semester.endDate) return data;
   const error = getSemesterDatesError({ startDate, endDate });
   if (error) throw new RuleError(`Invalid startDate ${startDate} and endDate ${endDate}`, error);
 
-  const updated = { ...data, semester: { ...data.semester, startDate, endDate } };
+  const updated = updateSemester(data, { startDate, endDate });
   return startDate < data.semester.startDate ? rewindCatchUp(updated, startDate) : updated;
 }
 

@@ -6,7 +6,7 @@ const MINOR_WORDS = new Set(["a", "and", "de", "del", "for", "in", "la", "of", "
 const SHORT_NAME_LENGTH = 4;
 
 /** Equal for names that differ only in case, spacing or Unicode form. */
-export function getNameKey(name: string): string {
+function getNameKey(name: string): string {
   return normalizeText(name.normalize("NFKC")).toLowerCase();
 }
 
@@ -16,6 +16,10 @@ export function findSubjectByName<Item extends { name: string }>(
 ): Item | undefined {
   const nameKey = getNameKey(name);
   return subjects.find((subject) => getNameKey(subject.name) === nameKey);
+}
+
+export function hasUniqueNames(subjects: readonly { name: string }[]): boolean {
+  return new Set(subjects.map((subject) => getNameKey(subject.name))).size === subjects.length;
 }
 
 /** Splits into base characters, each with its combining marks. */

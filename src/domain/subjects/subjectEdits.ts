@@ -8,6 +8,8 @@ import { findSubjectByName } from "./names";
 
 export type SubjectFields = Omit<Subject, "id" | "createdAt">;
 
+export const NEW_SUBJECT_DEFAULTS = { target: null, baseAttended: 0, baseHeld: 0, baseAsOf: null };
+
 /** The first of the least used colours. */
 export function getNextColor(subjects: readonly Pick<Subject, "color">[]): string {
   const [leastUsed = SUBJECT_COLORS[0]] = sortBy(

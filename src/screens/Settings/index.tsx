@@ -42,6 +42,23 @@ export default function Settings(): ReactNode {
         />
       </SettingsGroup>
 
+      <SettingsGroup title="Share & backup">
+        <LinkRow
+          route="ShareTimetable"
+          icon="qr-code"
+          color="primary"
+          title="Share timetable"
+          detail="QR or text code"
+        />
+        <LinkRow
+          route="ImportTimetable"
+          icon="scan"
+          color="primary"
+          title="Import timetable"
+          detail="Scan, paste or choose a picture"
+        />
+      </SettingsGroup>
+
       <SettingsGroup title="Semester">
         <LinkRow
           route="Profile"

@@ -3,6 +3,7 @@ import { SlotSheet, type SlotSubmission } from "../../components/Modals/SlotShee
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Button } from "../../components/UI/Button";
+import { IconButton } from "../../components/UI/IconButton";
 import { Text } from "../../components/UI/Text";
 import { createGridEntry, type GridEntry } from "../../components/WeekGrid/entries";
 import { WeekGridCard } from "../../components/WeekGrid/WeekGridCard";
@@ -74,7 +75,18 @@ export default function Timetable({ navigation }: ScreenProps<"Timetable">): Rea
   }
 
   return (
-    <Screen header={<ScreenHeader title="Timetable" onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <ScreenHeader title="Timetable" onBack={navigation.goBack}>
+          <IconButton
+            icon="qr-code-outline"
+            color="primary"
+            label="Share timetable"
+            onPress={() => navigation.navigate("ShareTimetable")}
+          />
+        </ScreenHeader>
+      }
+    >
       <WeekGridCard
         entries={entries}
         getRowHeight={() => getHourHeight(slots)}

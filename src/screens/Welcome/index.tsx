@@ -42,6 +42,12 @@ export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNo
       </Column>
       <Column gap="sm">
         <Button label="Set up my semester" onPress={() => navigation.navigate("Setup")} />
+        <Button
+          variant="outline"
+          icon="qr-code-outline"
+          label="Import classmate timetable"
+          onPress={() => navigation.navigate("ImportTimetable")}
+        />
       </Column>
       <InlineMessage
         isCentered

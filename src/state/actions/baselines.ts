@@ -1,10 +1,5 @@
-import { setBaseline, type Baseline } from "../../domain/attendance/baseline";
+import { setBaselines, type BaselineUpdate } from "../../domain/attendance/baseline";
 import type { ActionContext } from "./context";
-
-export interface BaselineUpdate {
-  subjectId: string;
-  baseline: Partial<Baseline>;
-}
 
 export interface BaselineActions {
   saveBaselines(updates: readonly BaselineUpdate[]): void;
@@ -12,15 +7,7 @@ export interface BaselineActions {
 
 export function createBaselineActions({ commit }: ActionContext): BaselineActions {
   return {
-    saveBaselines(updates) {
-      commit(
-        (data) =>
-          updates.reduce(
-            (updated, { subjectId, baseline }) => setBaseline(updated, subjectId, baseline),
-            data,
-          ),
-        { undoMessage: "Portal numbers saved" },
-      );
-    },
+    saveBaselines: (updates) =>
+      commit((data) => setBaselines(data, updates), { undoMessage: "Portal numbers saved" }),
   };
 }

@@ -3,6 +3,7 @@ import type { Profile } from "../../domain/schema";
 import {
   applyProfileSettings,
   updateProfile,
+  updateSemester,
   type ProfileSettings,
 } from "../../domain/semester/settings";
 import type { ActionContext } from "./context";
@@ -11,12 +12,14 @@ export interface SettingsActions {
   saveProfileSettings(settings: ProfileSettings): boolean;
   selectTheme(theme: Profile["theme"]): void;
   selectBatch(batch: string): void;
+  renameTimetable(title: string): void;
 }
 
 export function createSettingsActions({ commit }: ActionContext): SettingsActions {
   return {
     saveProfileSettings: (settings) => commit((data) => applyProfileSettings(data, settings)),
     selectTheme: (theme) => commit((data) => updateProfile(data, { theme })),
+    renameTimetable: (title) => commit((data) => updateSemester(data, { title })),
     selectBatch: (batch) => commit((data, now) => setStudentBatch(data, batch, now.date)),
   };
 }
