@@ -51,6 +51,13 @@ export const browserDevice = {
   sharing: browserSharing,
   files: browserFiles,
   haptics: { playTap: doNothing, playSuccess: doNothing },
+  // A browser cannot detect a screen reader.
+  screenReader: {
+    subscribe(listener) {
+      listener(readDevSettings().hasScreenReader);
+      return doNothing;
+    },
+  },
   systemUi: {
     hideSplash: doNothing,
     setBackgroundColor: doNothing,

@@ -3,6 +3,7 @@ export const DEV_SETTINGS_KEY = "leeway-dev:settings";
 const DEFAULT_SETTINGS = {
   clockOffsetMs: 0,
   uses12HourFormat: false,
+  hasScreenReader: false,
   failsReads: false,
   failsWrites: false,
   failsSharing: false,

@@ -13,6 +13,7 @@ const TOGGLES = [
   { name: "deniesCamera", label: "Camera is denied" },
   { name: "deniesNotifications", label: "Notifications are denied" },
   { name: "uses12HourFormat", label: "12-hour clock (reload to see)" },
+  { name: "hasScreenReader", label: "Screen reader is on" },
 ] as const;
 
 function setClockOffset(clockOffsetMs: number): void {

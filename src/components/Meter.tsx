@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Animated, View } from "react-native";
 import { DURATION_MS, RADIUS } from "../constants/tokens";
 import type { Summary } from "../domain/attendance/summary";
-import type { Tally } from "../domain/attendance/tally";
+import { getPlotPercentage, type Tally } from "../domain/attendance/tally";
 import { useEasedValue } from "../hooks/useMotion";
 import { createStyleHook, usePalette } from "../hooks/usePalette";
 import { createGlow } from "../utils/colors";
@@ -14,16 +14,12 @@ interface MeterProps {
   previousTally?: Tally;
 }
 
-function getWidthPercentage({ attended, held }: Tally): number {
-  return held === 0 ? 0 : (100 * attended) / held;
-}
-
 /** The attended share as a bar, with the target as a dashed line. */
 export function Meter({ summary, previousTally }: MeterProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const backgroundColor = palette[ZONE_APPEARANCE[summary.zone].color];
-  const percentage = useEasedValue(getWidthPercentage(summary), {
+  const percentage = useEasedValue(getPlotPercentage(summary), {
     durationMs: DURATION_MS.medium,
     affectsLayout: true,
   });
@@ -36,7 +32,7 @@ export function Meter({ summary, previousTally }: MeterProps): ReactNode {
           style={[
             styles.bar,
             styles.faint,
-            { width: `${getWidthPercentage(previousTally)}%`, backgroundColor },
+            { width: `${getPlotPercentage(previousTally)}%`, backgroundColor },
           ]}
         />
       )}

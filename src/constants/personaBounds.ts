@@ -6,3 +6,5 @@ export const PERSONA_BOUNDS = {
   scholar: 80,
   legend: 92,
 } as const;
+
+export type Persona = keyof typeof PERSONA_BOUNDS;

@@ -6,6 +6,7 @@ import { haptics } from "./haptics";
 import { photos } from "./photos";
 import { reminders } from "./reminders";
 import { scanner } from "./scanner";
+import { screenReader } from "./screenReader";
 import { sharing } from "./sharing";
 import { storage } from "./storage";
 import { systemUi } from "./systemUi";
@@ -18,6 +19,7 @@ export const phoneDevice: Device = {
   photos,
   reminders,
   scanner,
+  screenReader,
   sharing,
   storage,
   systemUi,

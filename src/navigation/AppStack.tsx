@@ -25,6 +25,10 @@ const ShareTimetable = createDeferredComponent(() => import("../screens/ShareTim
 const SubjectEditor = createDeferredComponent(() => import("../screens/SubjectEditor"));
 const Timetable = createDeferredComponent(() => import("../screens/Timetable"));
 const Welcome = createDeferredComponent(() => import("../screens/Welcome"));
+const Wrapped = createDeferredComponent(() => import("../screens/Wrapped"));
+
+/** For screens with sideways swipes of their own. */
+const WITHOUT_BACK_GESTURE = { gestureEnabled: false };
 
 function getPhase({ failedLoad, data }: StoreState): "recovery" | "setup" | "main" {
   if (failedLoad) return "recovery";
@@ -69,6 +73,7 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
             <Stack.Screen name="SubjectEditor" component={SubjectEditor} />
             <Stack.Screen name="Timetable" component={Timetable} />
             <Stack.Screen name="ShareTimetable" component={ShareTimetable} />
+            <Stack.Screen name="Wrapped" component={Wrapped} options={WITHOUT_BACK_GESTURE} />
           </>
         )}
         {/* The key closes these screens when the phase changes. */}

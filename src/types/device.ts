@@ -76,6 +76,11 @@ export interface Haptics {
   playSuccess(): void;
 }
 
+export interface ScreenReader {
+  /** Reports the current state and each change. Returns the function that unsubscribes. */
+  subscribe(listener: (isEnabled: boolean) => void): () => void;
+}
+
 export interface SystemUi {
   hideSplash(): void;
   setBackgroundColor(color: string): void;
@@ -92,5 +97,6 @@ export interface Device {
   photos: Photos;
   files: Files;
   haptics: Haptics;
+  screenReader: ScreenReader;
   systemUi: SystemUi;
 }

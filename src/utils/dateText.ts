@@ -1,5 +1,11 @@
 import { format } from "date-fns/format";
-import { countDaysBetween, parseIsoDate, type IsoDate, type Weekday } from "../domain/dates";
+import {
+  countDaysBetween,
+  getMonthStart,
+  parseIsoDate,
+  type IsoDate,
+  type Weekday,
+} from "../domain/dates";
 
 const DATE_PATTERNS = {
   /** Wednesday 10 March */
@@ -16,6 +22,8 @@ const DATE_PATTERNS = {
   full: "EEEE d MMMM yyyy",
   /** March 2027 */
   monthYear: "MMMM yyyy",
+  /** Mar 2027 */
+  shortMonthYear: "MMM yyyy",
   /** Mar */
   month: "MMM",
 } as const;
@@ -59,4 +67,12 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
 /** "Monday", or its first `letterCount` letters. */
 export function formatWeekday(weekday: Weekday, letterCount?: number): string {
   return WEEKDAY_NAMES[weekday].slice(0, letterCount);
+}
+
+/** "Jan–Apr 2027" or "Sep 2026–Jan 2027". */
+export function formatMonthRange(startDate: IsoDate, endDate: IsoDate): string {
+  const end = formatIsoDate(endDate, "shortMonthYear");
+  if (getMonthStart(startDate) === getMonthStart(endDate)) return end;
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${formatIsoDate(startDate, isSameYear ? "month" : "shortMonthYear")}–${end}`;
 }

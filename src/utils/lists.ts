@@ -7,3 +7,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
+
+/** Joins the parts that are present with a space. */
+export function joinSentences(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" ");
+}

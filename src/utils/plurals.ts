@@ -7,7 +7,12 @@ export function formatClassCount(count: number): string {
   return formatCount(count, "class", "classes");
 }
 
-/** For a count that includes weights: it is in periods wherever some class counts as several. */
+/** A count that includes weights is in periods wherever some class counts as several. */
+export function getWeightedUnit(count: number, isWeighted: boolean): string {
+  if (isWeighted) return count === 1 ? "period" : "periods";
+  return count === 1 ? "class" : "classes";
+}
+
 export function formatWeightedCount(count: number, isWeighted: boolean): string {
-  return isWeighted ? formatCount(count, "period") : formatClassCount(count);
+  return `${count} ${getWeightedUnit(count, isWeighted)}`;
 }

@@ -33,6 +33,10 @@ export function addMissed(tally: Tally, periodCount: number): Tally {
   return addTallies(tally, { attended: 0, held: periodCount });
 }
 
+export function countMissed({ attended, held }: Tally): number {
+  return held - attended;
+}
+
 export function tallySessions(sessions: readonly Session[]): Tally {
   let attended = 0;
   let held = 0;
@@ -89,4 +93,9 @@ export function getDisplayPermille(tally: Tally, target = 100): number | null {
     (threshold) => toPermille(threshold) === rounded && !isOnTarget(tally, threshold),
   );
   return isOverstated ? rounded - 1 : rounded;
+}
+
+/** The share from 0 to 100 in floating point: for sizing a bar, never for a figure or a decision. */
+export function getPlotPercentage({ attended, held }: Tally): number {
+  return held === 0 ? 0 : (100 * attended) / held;
 }

@@ -7,6 +7,7 @@ import { IconTile } from "../../components/UI/IconTile";
 import { InlineMessage } from "../../components/UI/InlineMessage";
 import { ListRow } from "../../components/UI/ListRow";
 import { ToggleRow } from "../../components/UI/ToggleRow";
+import WrappedBanner from "../../components/WrappedBanner";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useActions, useAppData } from "../../hooks/useStore";
 import { createSettingsActions } from "../../state/actions/settings";
@@ -31,6 +32,7 @@ export default function Settings(): ReactNode {
           onPress={() => navigation.navigate("Profile")}
         />
       </Card>
+      <WrappedBanner />
 
       <SettingsGroup title="Preferences">
         <ToggleRow

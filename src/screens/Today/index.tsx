@@ -5,12 +5,14 @@ import { useStoreValue } from "../../hooks/useStore";
 import { ClassList } from "./components/ClassList";
 import { GreetingHeader } from "./components/GreetingHeader";
 import { NextClassCard } from "./components/NextClassCard";
+import { SemesterPrompts } from "./components/SemesterPrompts";
 import { StatusChips } from "./components/StatusChips";
 
 export default function Today(): ReactNode {
   const hasSubjects = useStoreValue((state) => state.data.subjects.length > 0);
   return (
     <Screen isTab header={<GreetingHeader />}>
+      <SemesterPrompts />
       {hasSubjects ? (
         <>
           <NextClassCard />

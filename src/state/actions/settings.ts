@@ -13,6 +13,7 @@ export interface SettingsActions {
   selectTheme(theme: Profile["theme"]): void;
   selectBatch(batch: string): void;
   renameTimetable(title: string): void;
+  markWrappedSeen(): void;
 }
 
 export function createSettingsActions({ commit }: ActionContext): SettingsActions {
@@ -20,6 +21,10 @@ export function createSettingsActions({ commit }: ActionContext): SettingsAction
     saveProfileSettings: (settings) => commit((data) => applyProfileSettings(data, settings)),
     selectTheme: (theme) => commit((data) => updateProfile(data, { theme })),
     renameTimetable: (title) => commit((data) => updateSemester(data, { title })),
+    markWrappedSeen: () =>
+      commit((data, now) =>
+        data.semester.wrappedSeenAt ? data : updateSemester(data, { wrappedSeenAt: now.timestamp }),
+      ),
     selectBatch: (batch) => commit((data, now) => setStudentBatch(data, batch, now.date)),
   };
 }

@@ -1,0 +1,91 @@
+import type { Highlight } from "../../domain/wrapped/highlights";
+import type { WrappedStatistics } from "../../domain/wrapped/statistics";
+import { formatShare } from "../attendanceText";
+import { formatIsoDate, formatMonthRange, formatWeekday } from "../dateText";
+import { joinDetails } from "../lists";
+import { formatClassCount, formatCount } from "../plurals";
+import { formatHours } from "./durationText";
+import { PERSONA_TEXTS } from "./personaText";
+import type { Privacy } from "./privacy";
+
+export interface CardTile {
+  label: string;
+  value: string;
+}
+
+export interface CardText {
+  byline: string;
+  title: string;
+  tagline: string;
+  percentage: string | undefined;
+  percentageLabel: string;
+  /** Only those for which there is data. */
+  tiles: CardTile[];
+  highlight: string | undefined;
+  footnote: string | undefined;
+}
+
+/** Null when the sentence would reveal something that `privacy` hides. */
+function describeHighlight(highlight: Highlight, target: number, privacy: Privacy): string | null {
+  const { hidesPercentage, hidesSubjects } = privacy;
+  switch (highlight.kind) {
+    case "perfectSemester":
+      return hidesPercentage ? null : "Not one class missed.";
+    case "narrowMargin":
+      if (hidesPercentage) return null;
+      return `Cleared the line in ${hidesSubjects ? "one subject" : highlight.subject.name} by one class.`;
+    case "comeback":
+      if (hidesPercentage) return null;
+      return `Came back from ${formatShare(highlight.lowPoint, target)} in week ${highlight.lowPoint.weekNumber}.`;
+    case "perfectSubject":
+      return `A perfect record in ${hidesSubjects ? "one subject" : highlight.subject.name}.`;
+    case "perfectWeeks":
+      return `${highlight.count} weeks without an absence.`;
+    case "earlyClasses":
+      return "More often there before 10 than after lunch.";
+    case "lateClasses":
+      return "More often there after lunch than before 10.";
+    case "streak":
+      return `Showed up ${highlight.count} times running.`;
+    case "extraClasses":
+      return `Turned up to ${formatCount(highlight.count, "extra class", "extra classes")}.`;
+    case "cancellations":
+      return `${highlight.count} classes cancelled, all guilt-free.`;
+  }
+}
+
+function listTiles(statistics: WrappedStatistics, privacy: Privacy): CardTile[] {
+  const { mostMissed, bestDay, absentMinutes, presentMinutes, longestStreak } = statistics;
+  const tiles: CardTile[] = [];
+  if (mostMissed)
+    tiles.push({
+      label: "Most missed",
+      value: privacy.hidesSubjects ? "Top secret" : mostMissed.subject.name,
+    });
+  if (bestDay) tiles.push({ label: "Best day", value: formatWeekday(bestDay.weekday) });
+  if (absentMinutes > 0) tiles.push({ label: "Hours saved", value: formatHours(absentMinutes) });
+  else if (presentMinutes > 0)
+    tiles.push({ label: "Hours in class", value: formatHours(presentMinutes) });
+  if (longestStreak > 0)
+    tiles.push({ label: "Longest streak", value: formatClassCount(longestStreak) });
+  return tiles;
+}
+
+export function getCardText(statistics: WrappedStatistics, privacy: Privacy): CardText {
+  const { profile, semester, overall, persona, highlights, isFinal, sinceDate } = statistics;
+  return {
+    byline: joinDetails(
+      !privacy.hidesIdentity && profile.name,
+      formatMonthRange(semester.startDate, semester.endDate),
+    ),
+    title: `The ${PERSONA_TEXTS[persona].name}`,
+    tagline: PERSONA_TEXTS[persona].tagline,
+    percentage: privacy.hidesPercentage ? undefined : formatShare(overall, overall.target),
+    percentageLabel: isFinal ? "attended" : "attended so far",
+    tiles: listTiles(statistics, privacy),
+    highlight: highlights
+      .map((highlight) => describeHighlight(highlight, overall.target, privacy))
+      .find((text) => text !== null),
+    footnote: sinceDate && `Day, hours and streak since ${formatIsoDate(sinceDate, "dayMonth")}`,
+  };
+}
