@@ -5,10 +5,12 @@ import type { DateData } from "react-native-calendars/src/types";
 import type { ColorRole } from "../constants/palettes";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "../constants/tokens";
 import { WEEKDAYS, type IsoDate } from "../domain/dates";
+import type { Holiday } from "../domain/schema";
 import { createStyleHook, usePalette } from "../hooks/usePalette";
 import { useToday } from "../hooks/useStore";
-import { applyOpacity } from "../utils/colors";
+import { createTint } from "../utils/colors";
 import { formatIsoDate, formatWeekday } from "../utils/dateText";
+import { Icon } from "./UI/Icon";
 import { Text } from "./UI/Text";
 import { Touchable } from "./UI/Touchable";
 
@@ -39,6 +41,12 @@ const DayHandlersContext = createContext<DayHandlers | null>(null);
 
 // It also reads its theme only once, so all colours are left to our own day and header.
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 1 };
+
+export function getHolidayAppearance(holiday: Holiday | undefined): DayAppearance {
+  if (!holiday) return {};
+  const marker = <Icon name="sunny" size={12} color="secondary" />;
+  return { tint: "secondary", marker, description: `Holiday: ${holiday.name}` };
+}
 
 export function MonthCalendar({
   month,
@@ -98,7 +106,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactNode {
       style={[
         styles.day,
         date.dateString === today && styles.today,
-        tint && { backgroundColor: applyOpacity(palette[tint], 0.14) },
+        tint && { backgroundColor: createTint(palette, tint) },
         isSelected && styles.selected,
       ]}
     >

@@ -1,6 +1,6 @@
 import type { ColorRole } from "../constants/palettes";
 import type { Zone } from "../domain/attendance/tally";
-import type { Status } from "../domain/schema";
+import type { Session, Status } from "../domain/schema";
 import type { IconName } from "./UI/Icon";
 
 interface Appearance {
@@ -21,3 +21,12 @@ export const ZONE_APPEARANCE: Record<Zone, Appearance> = {
   safe: { label: "Safe", color: "success", icon: "checkmark-circle" },
   empty: { label: "Not started", color: "muted", icon: "ellipse-outline" },
 };
+
+/** An extra class is an E, and its colour shows its status. */
+export function getSessionLetter({ isExtra, status }: Session): string {
+  return isExtra ? "E" : STATUS_APPEARANCE[status].letter;
+}
+
+export function describeSession({ isExtra, status }: Session): string {
+  return STATUS_APPEARANCE[status].label + (isExtra ? " (extra)" : "");
+}

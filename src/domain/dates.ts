@@ -54,6 +54,10 @@ export function getWeekStart(date: IsoDate): IsoDate {
   return shiftDate(date, 1 - getWeekday(date));
 }
 
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
 export function getMonthStart(date: IsoDate): IsoDate {
   return `${date.slice(0, 7)}-01`;
 }

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { LIMITS } from "../constants/limits";
-import { parseIsoDate, WEEKDAYS } from "./dates";
+import { getDayOfMonth, parseIsoDate, WEEKDAYS } from "./dates";
 
 // Storage, codes and forms all validate with these, so the messages are written for the student.
 
@@ -21,7 +21,7 @@ export const DateSchema = v.pipe(
   v.string(),
   v.isoDate(),
   // The pattern alone accepts 30 February, and `Date` maps years below 100 to the 1900s.
-  v.check((date) => date >= "1900" && parseIsoDate(date).getDate() === Number(date.slice(8))),
+  v.check((date) => date >= "1900" && parseIsoDate(date).getDate() === getDayOfMonth(date)),
 );
 
 export const TimeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));

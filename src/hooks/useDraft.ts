@@ -7,9 +7,11 @@ export interface DraftState<Draft> {
 }
 
 /** The unsaved values of a form. `initialDraft` is read once and must be serialisable as JSON. */
-export function useDraft<Draft extends object>(initialDraft: Draft): DraftState<Draft> {
-  const [initialJson] = useState(() => JSON.stringify(initialDraft));
+export function useDraft<Draft extends object>(
+  initialDraft: Draft | (() => Draft),
+): DraftState<Draft> {
   const [draft, setDraft] = useState(initialDraft);
+  const [initialJson] = useState(() => JSON.stringify(draft));
   return {
     draft,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),

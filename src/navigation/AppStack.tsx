@@ -16,12 +16,15 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const BaselineDateSheet = createDeferredComponent(
   () => import("../components/Modals/BaselineDateSheet"),
 );
+const Activity = createDeferredComponent(() => import("../screens/Activity"));
+const CatchUp = createDeferredComponent(() => import("../screens/CatchUp"));
 const DataRecovery = createDeferredComponent(() => import("../screens/DataRecovery"));
 const ImportTimetable = createDeferredComponent(() => import("../screens/ImportTimetable"));
 const PortalNumbers = createDeferredComponent(() => import("../screens/PortalNumbers"));
 const Profile = createDeferredComponent(() => import("../screens/Profile"));
 const Setup = createDeferredComponent(() => import("../screens/Setup"));
 const ShareTimetable = createDeferredComponent(() => import("../screens/ShareTimetable"));
+const Subject = createDeferredComponent(() => import("../screens/Subject"));
 const SubjectEditor = createDeferredComponent(() => import("../screens/SubjectEditor"));
 const Timetable = createDeferredComponent(() => import("../screens/Timetable"));
 const Welcome = createDeferredComponent(() => import("../screens/Welcome"));
@@ -70,6 +73,9 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
               initialParams={launchPhase === "setup" ? { screen: "Subjects" } : undefined}
             />
             <Stack.Screen name="Profile" component={Profile} />
+            <Stack.Screen name="CatchUp" component={CatchUp} options={WITHOUT_BACK_GESTURE} />
+            <Stack.Screen name="Activity" component={Activity} />
+            <Stack.Screen name="Subject" component={Subject} />
             <Stack.Screen name="SubjectEditor" component={SubjectEditor} />
             <Stack.Screen name="Timetable" component={Timetable} />
             <Stack.Screen name="ShareTimetable" component={ShareTimetable} />

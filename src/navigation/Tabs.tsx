@@ -3,15 +3,18 @@ import { useNavigationState } from "@react-navigation/native";
 import { Activity, type ReactNode } from "react";
 import { createDeferredComponent } from "../components/createDeferredComponent";
 import Today from "../screens/Today";
-import type { TabRoutes } from "../types/routes";
+import type { ScreenProps, TabRoutes } from "../types/routes";
 import { TabBar } from "./TabBar";
+import { useAutomaticCatchUp } from "./useAutomaticCatchUp";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const Subjects = createDeferredComponent(() => import("../screens/Subjects"));
+const Calendar = createDeferredComponent(() => import("../screens/Calendar"));
 const Settings = createDeferredComponent(() => import("../screens/Settings"));
 
-export function Tabs(): ReactNode {
+export function Tabs(screenProps: ScreenProps<"Tabs">): ReactNode {
+  useAutomaticCatchUp(screenProps);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -20,6 +23,7 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen name="Today" component={Today} />
       <Tab.Screen name="Subjects" component={Subjects} />
+      <Tab.Screen name="Calendar" component={Calendar} />
       <Tab.Screen name="Settings" component={Settings} />
     </Tab.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { Summary } from "../domain/attendance/summary";
 import {
   addAttended,
+  countMissesByEnd,
   countPeriodsToRecover,
   countSafeMisses,
   getDisplayPermille,
@@ -45,4 +46,18 @@ export function formatShortfall(
   if (isOnTarget(bestTally, summary.target)) return null;
   if (remainingCount === 0) return "No classes left on the timetable";
   return `Only ${remainingCount} left: best finish ${formatShare(bestTally, summary.target)}`;
+}
+
+/** Null when no class remains. */
+export function formatMissBudget(
+  summary: Summary,
+  remainingCount: number | undefined,
+): string | null {
+  if (!remainingCount) return null;
+  const missCount = countMissesByEnd(summary, summary.target, remainingCount);
+  return `By the last day you can miss ${missCount} of the ${remainingCount} left.`;
+}
+
+export function formatUnmarkedWarning(unmarkedCount: number): string {
+  return `${formatCount(unmarkedCount, "unmarked class is", "unmarked classes are")} not counted yet.`;
 }

@@ -9,7 +9,7 @@ interface NameSheetProps {
   title: string;
   subtitle?: string;
   label: string;
-  placeholder: string;
+  placeholder?: string;
   initialName?: string;
   isOptional?: boolean;
   onSubmit: (name: string) => void;

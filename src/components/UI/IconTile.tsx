@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorRole } from "../../constants/palettes";
 import { usePalette } from "../../hooks/usePalette";
-import { applyOpacity } from "../../utils/colors";
+import { createTint } from "../../utils/colors";
 import { Icon, type IconName } from "./Icon";
 
 interface IconTileProps {
@@ -12,7 +12,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, color = "primary", size = 40 }: IconTileProps): ReactNode {
-  const backgroundColor = applyOpacity(usePalette()[color], 0.15);
+  const backgroundColor = createTint(usePalette(), color);
   return (
     <View
       style={[

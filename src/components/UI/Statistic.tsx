@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { ColorRole } from "../../constants/palettes";
-import { Column } from "./Layout";
+import { SPACE } from "../../constants/tokens";
+import { Card } from "./Card";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
 export interface StatisticProps {
@@ -21,3 +24,23 @@ export function Statistic({ value, label, color }: StatisticProps): ReactNode {
     </Column>
   );
 }
+
+export function StatisticCards({
+  statistics,
+}: {
+  statistics: readonly StatisticProps[];
+}): ReactNode {
+  return (
+    <Row align="stretch">
+      {statistics.map((statistic) => (
+        <Card key={statistic.label} style={styles.card}>
+          <Statistic {...statistic} />
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+});

@@ -1,5 +1,11 @@
 import * as fc from "fast-check";
-import { countPeriodsToRecover, countSafeMisses, getDisplayPermille, getZone } from "./tally";
+import {
+  countMissesByEnd,
+  countPeriodsToRecover,
+  countSafeMisses,
+  getDisplayPermille,
+  getZone,
+} from "./tally";
 
 const tallies = fc
   .tuple(fc.nat(300), fc.nat(60))
@@ -54,4 +60,19 @@ test.each([
   [0, 0, 1, "empty"],
 ])("%i/%i at 75 with a miss weight of %i is %s", (attended, held, missWeight, expected) => {
   expect(getZone({ attended, held }, 75, missWeight)).toBe(expected);
+});
+
+test("misses by the end equal the count found by trying each number of misses", () => {
+  fc.assert(
+    fc.property(tallies, permilles, fc.nat(80), ({ attended, held }, permille, remainingCount) => {
+      let expected = remainingCount;
+      while (
+        expected > 0 &&
+        !meetsPermille(attended + remainingCount - expected, held + remainingCount, permille)
+      )
+        expected -= 1;
+      expect(countMissesByEnd({ attended, held }, permille / 10, remainingCount)).toBe(expected);
+    }),
+    { numRuns: 2000 },
+  );
 });

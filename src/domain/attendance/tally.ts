@@ -71,6 +71,12 @@ export function countPeriodsToRecover(tally: Tally, target: number): number | nu
   return Math.ceil(-getSurplus(tally, target) / (PERMILLE - toPermille(target)));
 }
 
+/** With all of `remainingCount` attended, each one missed instead takes 1000 from the surplus. */
+export function countMissesByEnd(tally: Tally, target: number, remainingCount: number): number {
+  const surplus = getSurplus(addAttended(tally, remainingCount), target);
+  return Math.max(0, Math.min(remainingCount, Math.floor(surplus / PERMILLE)));
+}
+
 export function getZone(tally: Tally, target: number, missWeight: number): Zone {
   if (tally.held === 0) return "empty";
   if (!isOnTarget(tally, target)) return "below";

@@ -1,4 +1,4 @@
-import type { IsoDate } from "../dates";
+import { getEarliestDate, getLatestDate, type IsoDate } from "../dates";
 import { hasEnded, listOccurrences, type Occurrence } from "../schedule/occurrences";
 import type { AppData } from "../schema";
 import { getSubject } from "../subjects/lookup";
@@ -13,10 +13,14 @@ export function listUncounted(data: AppData, startDate: IsoDate, endDate: IsoDat
 }
 
 /** Classes that have ended and still need a mark, oldest first. */
-export function listUnmarked(data: AppData, now: DateTime): Occurrence[] {
-  return listUncounted(data, data.semester.startDate, now.date).filter((occurrence) =>
-    hasEnded(occurrence, now),
-  );
+export function listUnmarked(
+  data: AppData,
+  now: DateTime,
+  sinceDate: IsoDate | null = null,
+): Occurrence[] {
+  const startDate = getLatestDate(data.semester.startDate, sinceDate);
+  const endDate = getEarliestDate(data.semester.endDate, now.date);
+  return listUncounted(data, startDate, endDate).filter((occurrence) => hasEnded(occurrence, now));
 }
 
 /** Unmarked periods from `today` to the semester's end, by subject id. */

@@ -31,7 +31,7 @@ export default function SubjectEditor({
   const scrollRef = useRef<ScrollView>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const [outcome, setOutcome] = useState<"saved" | "deleted" | null>(null);
-  const { draft, updateDraft, hasEdits } = useDraft(createSubjectInput(data, subject, now));
+  const { draft, updateDraft, hasEdits } = useDraft(() => createSubjectInput(data, subject, now));
   const { fields, errors } = parseSubjectInput(draft, otherSubjects);
   // Once saved, a new subject would be reported as its own duplicate while the screen closes.
   const showsNameError = !outcome && (showsErrors || draft.name.trim() !== "");

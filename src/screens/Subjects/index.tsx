@@ -82,7 +82,7 @@ export default function Subjects(): ReactNode {
               subject={item.subject}
               summary={item}
               remainingCount={remainingCounts.get(item.subject.id)}
-              onPress={() => navigation.navigate("SubjectEditor", { subjectId: item.subject.id })}
+              onPress={() => navigation.navigate("Subject", { subjectId: item.subject.id })}
             />
           )}
         />

@@ -87,7 +87,7 @@ export function SlotSheet({
     return createSlotInput(timing, findLastSlot(subjectId), today);
   }
 
-  const { draft, updateDraft, hasEdits } = useDraft(createInitialInput());
+  const { draft, updateDraft, hasEdits } = useDraft(createInitialInput);
   const { slots, errors } = parseSlotInput(draft);
   const savedSlot = slot?.savedSlot;
   const scopes = savedSlot && slots[0] ? getEditScopes(data, savedSlot, slots[0], today) : [];

@@ -8,6 +8,7 @@ import { getShortNames } from "../../../domain/subjects/names";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useStoreFields, useStoreValue, useSubjectSummary } from "../../../hooks/useStore";
 import { formatStatusLine } from "../../../utils/attendanceText";
+import { UnmarkedChip } from "./UnmarkedChip";
 
 export function StatusChips(): ReactNode {
   const subjectIds = useStoreFields(({ data }) =>
@@ -15,6 +16,8 @@ export function StatusChips(): ReactNode {
   );
   return (
     <ChipScroller>
+      {/* In this row, so that the buttons below do not move when it disappears. */}
+      <UnmarkedChip />
       {subjectIds.map((subjectId) => (
         <StatusChip key={subjectId} subjectId={subjectId} />
       ))}
@@ -33,7 +36,7 @@ const StatusChip = memo(function StatusChip({ subjectId }: { subjectId: string }
       label={shortName}
       accessibilityLabel={`${summary.subject.name}: ${formatStatusLine(summary)}`}
       dotColor={summary.subject.color}
-      onPress={() => navigation.navigate("SubjectEditor", { subjectId })}
+      onPress={() => navigation.navigate("Subject", { subjectId })}
     >
       <Text variant="caption" color={ZONE_APPEARANCE[summary.zone].color}>
         {formatStatusLine(summary, { isBrief: true })}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react";
+import { createDeferredComponent } from "../../components/createDeferredComponent";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { IconButton } from "../../components/UI/IconButton";
+import { Row } from "../../components/UI/Layout";
+import { SegmentedControl } from "../../components/UI/SegmentedControl";
+import { getMonthStart, shiftMonth } from "../../domain/dates";
+import { useToday } from "../../hooks/useStore";
+import { formatIsoDate } from "../../utils/dateText";
+import { RecordsMode } from "./components/RecordsMode";
+
+const HolidayMode = createDeferredComponent(() => import("./components/HolidayMode"));
+
+const MODE_CHOICES = [
+  { value: "records", label: "Attendance" },
+  { value: "holidays", label: "Holidays" },
+] as const;
+
+export default function Calendar(): ReactNode {
+  const [mode, setMode] = useState<"records" | "holidays">("records");
+  // An offset, so that the tab follows the date when it rolls over into a new month.
+  const [monthOffset, setMonthOffset] = useState(0);
+  const month = shiftMonth(getMonthStart(useToday()), monthOffset);
+
+  return (
+    <Screen
+      isTab
+      header={
+        <ScreenHeader title={formatIsoDate(month, "monthYear")}>
+          <Row gap="xxs">
+            <IconButton
+              icon="chevron-back"
+              label="Previous month"
+              onPress={() => setMonthOffset(monthOffset - 1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label="Next month"
+              onPress={() => setMonthOffset(monthOffset + 1)}
+            />
+          </Row>
+        </ScreenHeader>
+      }
+    >
+      <SegmentedControl
+        label="Calendar mode"
+        choices={MODE_CHOICES}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === "records" ? <RecordsMode month={month} /> : <HolidayMode month={month} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import {
+  describeSession,
+  getSessionLetter,
+  STATUS_APPEARANCE,
+} from "../../../components/appearance";
+import {
+  getHolidayAppearance,
+  MonthCalendar,
+  type DayAppearance,
+} from "../../../components/MonthCalendar";
+import { MonthSwitcher } from "../../../components/MonthSwitcher";
+import { Card } from "../../../components/UI/Card";
+import { Text } from "../../../components/UI/Text";
+import { SPACE } from "../../../constants/tokens";
+import { groupBy } from "../../../domain/collections";
+import { getEarliestDate, getMonthStart, type IsoDate } from "../../../domain/dates";
+import { findHoliday } from "../../../domain/schedule/schedule";
+import type { Session } from "../../../domain/schema";
+import { useAppData, useToday } from "../../../hooks/useStore";
+
+interface RecordCalendarProps {
+  sessions: readonly Session[];
+  onPressDate: (date: IsoDate) => void;
+}
+
+export function RecordCalendar({ sessions, onPressDate }: RecordCalendarProps): ReactNode {
+  const data = useAppData();
+  const [month, setMonth] = useState(
+    getMonthStart(getEarliestDate(useToday(), data.semester.endDate)),
+  );
+  const sessionsByDate = groupBy(sessions, (session) => session.date);
+
+  function getDayAppearance(date: IsoDate): DayAppearance {
+    const daySessions = sessionsByDate.get(date) ?? [];
+    const [first] = daySessions;
+    if (!first) return getHolidayAppearance(findHoliday(data, date));
+
+    const isUniform = daySessions.every((session) => session.status === first.status);
+    return {
+      tint: isUniform ? STATUS_APPEARANCE[first.status].color : "muted",
+      description: daySessions.map(describeSession).join(", "),
+      marker: (
+        <Text variant="caption" align="center">
+          {daySessions.map((session) => (
+            <Text
+              key={session.id}
+              variant="captionStrong"
+              color={STATUS_APPEARANCE[session.status].color}
+            >
+              {getSessionLetter(session)}
+            </Text>
+          ))}
+        </Text>
+      ),
+    };
+  }
+
+  return (
+    <Card gap="xxs" style={styles.card}>
+      <MonthSwitcher month={month} onChange={setMonth} />
+      <MonthCalendar month={month} getDayAppearance={getDayAppearance} onPressDate={onPressDate} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: SPACE.sm } });

@@ -1,0 +1,61 @@
+import { advanceCatchUp } from "../../domain/attendance/catchUp";
+import { markOccurrences } from "../../domain/attendance/marking";
+import { setHolidays } from "../../domain/schedule/calendarEdits";
+import type { Occurrence } from "../../domain/schedule/occurrences";
+import type { AppData, Status } from "../../domain/schema";
+import type { DateTime } from "../../domain/times";
+import type { ActionContext } from "./context";
+
+export type CatchUpAnswer =
+  { kind: "mark"; status: Status } | { kind: "holiday"; name: string } | { kind: "skip" };
+
+export interface DeckPosition {
+  deck: readonly Occurrence[];
+  /** The answer applies to `deck.slice(startIndex, endIndex)`. */
+  startIndex: number;
+  endIndex: number;
+}
+
+export interface CatchUpActions {
+  /** Returns the data from before the answer, or null when a rule refused it. */
+  answerCards(position: DeckPosition, answer: CatchUpAnswer): AppData | null;
+  revertAnswer(previousData: AppData): void;
+}
+
+function applyAnswer(
+  data: AppData,
+  cards: Occurrence[],
+  answer: CatchUpAnswer,
+  now: DateTime,
+): AppData {
+  if (answer.kind === "mark") return markOccurrences(data, cards, answer.status, now);
+  if (answer.kind === "holiday")
+    return setHolidays(
+      data,
+      cards.map((card) => card.date),
+      answer.name,
+    );
+  return data;
+}
+
+export function createCatchUpActions({ commit, getState, device }: ActionContext): CatchUpActions {
+  return {
+    answerCards({ deck, startIndex, endIndex }, answer) {
+      const previousData = getState().data;
+      // The deck and its own Undo button close after the last card, so the notice bar takes over.
+      const undoMessage =
+        endIndex === deck.length && answer.kind !== "skip" ? "Catch-up done" : undefined;
+      const isAccepted = commit(
+        (data, now) => {
+          const answered = applyAnswer(data, deck.slice(startIndex, endIndex), answer, now);
+          return advanceCatchUp(answered, deck.slice(0, endIndex), deck.slice(endIndex));
+        },
+        { undoMessage },
+      );
+      if (!isAccepted) return null;
+      device.haptics.playTap();
+      return previousData;
+    },
+    revertAnswer: (previousData) => commit(() => previousData, { isReplacement: true }),
+  };
+}
