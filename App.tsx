@@ -8,6 +8,7 @@ import { PALETTES } from "./src/constants/palettes";
 import { PaletteContext, ServicesContext, useServices } from "./src/hooks/contexts";
 import { useClockUpdates } from "./src/hooks/useClockUpdates";
 import { ReducedMotionContext, useReducedMotionSetting } from "./src/hooks/useMotion";
+import { useReminderSync } from "./src/hooks/useReminderSync";
 import { useStoreValue } from "./src/hooks/useStore";
 import { AppStack } from "./src/navigation/AppStack";
 import { createAppStore } from "./src/state/store";
@@ -31,6 +32,7 @@ function AppShell(): ReactNode {
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
 
   useClockUpdates();
+  useReminderSync();
   useEffect(() => void store.getState().load(), [store]);
   useEffect(() => device.systemUi.setBackgroundColor(palette.background), [device, palette]);
 

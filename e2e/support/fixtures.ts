@@ -88,8 +88,16 @@ export async function relaunchApp(page: Page, localTime: string) {
 
 /** Returns from the background at `localTime`, without a reload. */
 export async function resumeApp(page: Page, localTime: string) {
+  await setVisibility(page, "hidden");
   await setClock(page, localTime);
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await setVisibility(page, "visible");
+}
+
+export async function setVisibility(page: Page, visibilityState: "hidden" | "visible") {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, visibilityState);
 }
 
 export function readCollection(page: Page, name: string) {

@@ -76,7 +76,8 @@ function NoticeRow({ message, tone, onDismiss, children }: NoticeRowProps): Reac
 const useStyles = createStyleHook((palette) => ({
   bar: {
     marginHorizontal: SPACE.lg,
-    marginVertical: SPACE.xs,
+    marginTop: SPACE.xs,
+    marginBottom: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { countWeeks } from "../domain/dates";
-import { getSemesterDatesError, type SemesterDates } from "../domain/schema";
+import { countWeeks, type DateRange } from "../domain/dates";
+import { getSemesterDatesError } from "../domain/schema";
 import { formatCount } from "../utils/plurals";
 import { DateField } from "./DateField";
 import { InlineMessage } from "./UI/InlineMessage";
@@ -8,8 +8,8 @@ import { Row } from "./UI/Layout";
 import { Text } from "./UI/Text";
 
 interface SemesterDateFieldsProps {
-  value: SemesterDates;
-  onChange: (changes: Partial<SemesterDates>) => void;
+  value: DateRange;
+  onChange: (changes: Partial<DateRange>) => void;
 }
 
 export function SemesterDateFields({ value, onChange }: SemesterDateFieldsProps): ReactNode {
@@ -36,8 +36,7 @@ export function SemesterDateFields({ value, onChange }: SemesterDateFieldsProps)
         <InlineMessage tone="error" text={error} />
       ) : (
         <Text variant="caption" color="muted">
-          {formatCount(countWeeks(value.startDate, value.endDate), "week")} of classes. Changing
-          these dates never deletes a record.
+          {formatCount(countWeeks(value.startDate, value.endDate), "week")} of classes
         </Text>
       )}
     </>

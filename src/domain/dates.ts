@@ -7,6 +7,12 @@ import { getISODay } from "date-fns/getISODay";
 /** `YYYY-MM-DD` on the wall clock. String order is chronological order. */
 export type IsoDate = string;
 
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 /** 1 is Monday. */

@@ -1,7 +1,6 @@
 import * as v from "valibot";
 import { LIMITS } from "../constants/limits";
-import { ArchivedSemesterSchema } from "./archive/archiveSchema";
-import { shiftMonth, type IsoDate } from "./dates";
+import { shiftMonth, type DateRange } from "./dates";
 import {
   BatchSchema,
   ColorSchema,
@@ -22,13 +21,8 @@ import {
   WeightSchema,
 } from "./fieldSchemas";
 
-export interface SemesterDates {
-  startDate: IsoDate;
-  endDate: IsoDate;
-}
-
 /** Returns the message to show beside the end date, or null when the dates are valid. */
-export function getSemesterDatesError({ startDate, endDate }: SemesterDates): string | null {
+export function getSemesterDatesError({ startDate, endDate }: DateRange): string | null {
   if (endDate <= startDate) return "The last day must be after the first day.";
   if (endDate > shiftMonth(startDate, LIMITS.semesterMonths)) {
     return `A semester can last at most ${LIMITS.semesterMonths} months.`;
@@ -121,6 +115,9 @@ export const HolidaySchema = v.object({ id: IdSchema, date: DateSchema, name: Na
 /** `date` follows the timetable of `weekday` instead of its own. */
 export const SwapSchema = v.object({ date: DateSchema, weekday: WeekdaySchema });
 
+/** A past semester, in the backup's packed form. It is unpacked only when opened. */
+const ArchivedSemesterSchema = v.object({ id: IdSchema, packed: v.string() });
+
 /** An array in which every function of `keyGetters` gives each item a distinct key. */
 function createListSchema<Item>(
   itemSchema: v.GenericSchema<unknown, Item>,
@@ -159,6 +156,7 @@ export type Session = v.InferOutput<typeof SessionSchema>;
 export type Status = Session["status"];
 export type Holiday = v.InferOutput<typeof HolidaySchema>;
 export type Swap = v.InferOutput<typeof SwapSchema>;
+export type ArchivedSemester = v.InferOutput<typeof ArchivedSemesterSchema>;
 export type AppData = v.InferOutput<typeof AppDataSchema>;
 export type CollectionName = keyof AppData;
 

@@ -9,6 +9,8 @@ import { usePalette } from "../hooks/usePalette";
 import { useStoreValue } from "../hooks/useStore";
 import type { StoreState } from "../state/store";
 import type { StackRoutes } from "../types/routes";
+import * as screens from "./deferredScreens";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -16,19 +18,6 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const BaselineDateSheet = createDeferredComponent(
   () => import("../components/Modals/BaselineDateSheet"),
 );
-const Activity = createDeferredComponent(() => import("../screens/Activity"));
-const CatchUp = createDeferredComponent(() => import("../screens/CatchUp"));
-const DataRecovery = createDeferredComponent(() => import("../screens/DataRecovery"));
-const ImportTimetable = createDeferredComponent(() => import("../screens/ImportTimetable"));
-const PortalNumbers = createDeferredComponent(() => import("../screens/PortalNumbers"));
-const Profile = createDeferredComponent(() => import("../screens/Profile"));
-const Setup = createDeferredComponent(() => import("../screens/Setup"));
-const ShareTimetable = createDeferredComponent(() => import("../screens/ShareTimetable"));
-const Subject = createDeferredComponent(() => import("../screens/Subject"));
-const SubjectEditor = createDeferredComponent(() => import("../screens/SubjectEditor"));
-const Timetable = createDeferredComponent(() => import("../screens/Timetable"));
-const Welcome = createDeferredComponent(() => import("../screens/Welcome"));
-const Wrapped = createDeferredComponent(() => import("../screens/Wrapped"));
 
 /** For screens with sideways swipes of their own. */
 const WITHOUT_BACK_GESTURE = { gestureEnabled: false };
@@ -56,13 +45,16 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
       onReady={onReady}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
       >
-        {phase === "recovery" && <Stack.Screen name="DataRecovery" component={DataRecovery} />}
+        {phase === "recovery" && (
+          <Stack.Screen name="DataRecovery" component={screens.DataRecovery} />
+        )}
         {phase === "setup" && (
           <>
-            <Stack.Screen name="Welcome" component={Welcome} />
-            <Stack.Screen name="Setup" component={Setup} />
+            <Stack.Screen name="Welcome" component={screens.Welcome} />
+            <Stack.Screen name="Setup" component={screens.Setup} />
           </>
         )}
         {phase === "main" && (
@@ -72,20 +64,33 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
               component={Tabs}
               initialParams={launchPhase === "setup" ? { screen: "Subjects" } : undefined}
             />
-            <Stack.Screen name="Profile" component={Profile} />
-            <Stack.Screen name="CatchUp" component={CatchUp} options={WITHOUT_BACK_GESTURE} />
-            <Stack.Screen name="Activity" component={Activity} />
-            <Stack.Screen name="Subject" component={Subject} />
-            <Stack.Screen name="SubjectEditor" component={SubjectEditor} />
-            <Stack.Screen name="Timetable" component={Timetable} />
-            <Stack.Screen name="ShareTimetable" component={ShareTimetable} />
-            <Stack.Screen name="Wrapped" component={Wrapped} options={WITHOUT_BACK_GESTURE} />
+            <Stack.Screen name="Profile" component={screens.Profile} />
+            <Stack.Screen
+              name="CatchUp"
+              component={screens.CatchUp}
+              options={WITHOUT_BACK_GESTURE}
+            />
+            <Stack.Screen name="Activity" component={screens.Activity} />
+            <Stack.Screen name="Subject" component={screens.Subject} />
+            <Stack.Screen name="SubjectEditor" component={screens.SubjectEditor} />
+            <Stack.Screen name="Timetable" component={screens.Timetable} />
+            <Stack.Screen name="ShareTimetable" component={screens.ShareTimetable} />
+            <Stack.Screen name="Backup" component={screens.Backup} />
+            <Stack.Screen name="Report" component={screens.Report} />
+            <Stack.Screen name="NewSemester" component={screens.NewSemester} />
+            <Stack.Screen name="PastSemesters" component={screens.PastSemesters} />
+            <Stack.Screen
+              name="Wrapped"
+              component={screens.Wrapped}
+              options={WITHOUT_BACK_GESTURE}
+            />
           </>
         )}
         {/* The key closes these screens when the phase changes. */}
         <Stack.Group navigationKey={phase}>
-          <Stack.Screen name="ImportTimetable" component={ImportTimetable} />
-          <Stack.Screen name="PortalNumbers" component={PortalNumbers} />
+          <Stack.Screen name="ImportTimetable" component={screens.ImportTimetable} />
+          <Stack.Screen name="PortalNumbers" component={screens.PortalNumbers} />
+          <Stack.Screen name="Restore" component={screens.Restore} />
         </Stack.Group>
       </Stack.Navigator>
       {ambiguousBaselineIds.length > 0 && <BaselineDateSheet subjectIds={ambiguousBaselineIds} />}

@@ -26,6 +26,8 @@ export interface CommitOptions {
   undoMessage?: string;
   /** The result is unrelated to the old data, as in a restore, so the two are not compared. */
   isReplacement?: boolean;
+  /** Made by the app and not by the student, so an Undo offer stays open. */
+  isAutomatic?: boolean;
 }
 
 export interface StoreState {
@@ -33,6 +35,7 @@ export interface StoreState {
   /** Set while stored data is unreadable. The first commit is the student's choice, and clears it. */
   failedLoad: LoadResult | null;
   hasSaveFailed: boolean;
+  isReminderDenied: boolean;
   data: AppData;
   now: DateTime;
   uses24HourFormat: boolean;
@@ -53,6 +56,7 @@ export interface StoreState {
   dismissUndoOffer(): void;
   dismissBaselinePrompt(): void;
   setPendingCode(code: string): void;
+  setReminderDenied(isDenied: boolean): void;
 }
 
 export type AppStore = StoreApi<StoreState>;
@@ -65,6 +69,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
     isLoaded: false,
     failedLoad: null,
     hasSaveFailed: false,
+    isReminderDenied: false,
     data: createInitialData(launchTime.date),
     now: launchTime,
     uses24HourFormat: clock.uses24HourFormat(),
@@ -84,7 +89,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
       if (result.hasJournal) await get().save();
     },
 
-    commit(transform, { undoMessage, isReplacement = false } = {}) {
+    commit(transform, { undoMessage, isReplacement = false, isAutomatic = false } = {}) {
       get().refreshClock();
       const { data: previousData, now } = get();
       let data: AppData;
@@ -99,7 +104,12 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
       if (data === previousData) return true;
 
       const undoOffer = undoMessage ? { message: undoMessage, previousData } : null;
-      set({ data, undoOffer, notice: null, failedLoad: null });
+      set({
+        data,
+        undoOffer: isAutomatic ? get().undoOffer : undoOffer,
+        notice: null,
+        failedLoad: null,
+      });
       void get().save();
 
       const subjectIds = isReplacement ? [] : findAmbiguousBaselines(previousData, data, now.date);
@@ -132,6 +142,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
     showNotice: (message, tone = "info") => set({ notice: { message, tone } }),
     dismissNotice: () => set({ notice: null }),
     dismissUndoOffer: () => set({ undoOffer: null }),
+    setReminderDenied: (isReminderDenied) => set({ isReminderDenied }),
     setPendingCode: (pendingCode) => set({ pendingCode }),
     dismissBaselinePrompt: () => set({ ambiguousBaselineIds: [] }),
   }));

@@ -14,6 +14,8 @@ const DATE_PATTERNS = {
   medium: "EEE d MMMM",
   /** 10 Mar */
   short: "d MMM",
+  /** Wed 10 Mar */
+  shortWithWeekday: "EEE d MMM",
   /** 10 March */
   dayMonth: "d MMMM",
   /** 10 Mar 2027 */

@@ -1,6 +1,5 @@
-import { countDaysBetween, type IsoDate } from "../domain/dates";
+import { countDaysBetween, type IsoDate, type DateRange } from "../domain/dates";
 import { hasStarted, type Occurrence } from "../domain/schedule/occurrences";
-import type { SemesterDates } from "../domain/schema";
 import { getDurationMinutes, type ClockTime, type DateTime } from "../domain/times";
 import { formatRelativeDate } from "./dateText";
 import { formatCount } from "./plurals";
@@ -17,7 +16,7 @@ export function formatGreeting(name: string, time: ClockTime): string {
   return `${time < "17:00" ? "Afternoon" : "Evening"}, ${getGivenName(name)}`;
 }
 
-export function formatCountdown({ startDate, endDate }: SemesterDates, today: IsoDate): string {
+export function formatCountdown({ startDate, endDate }: DateRange, today: IsoDate): string {
   if (today > endDate) return "Ended";
   if (today === endDate) return "Last day";
   if (today < startDate)

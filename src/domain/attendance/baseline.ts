@@ -1,6 +1,6 @@
 import { updateById } from "../collections";
 import { shiftDate, type IsoDate } from "../dates";
-import { hasEnded, listOccurrences } from "../schedule/occurrences";
+import { hasEnded, listOccurrences, sumWeightsBySubject } from "../schedule/occurrences";
 import type { AppData, Subject } from "../schema";
 import type { DateTime } from "../times";
 
@@ -38,12 +38,8 @@ export function hasClassHistory(data: AppData, subjectId: string, now: DateTime)
 }
 
 function countUnmarkedBefore(data: AppData, today: IsoDate): Map<string, number> {
-  const counts = new Map<string, number>();
   const occurrences = listOccurrences(data, data.semester.startDate, shiftDate(today, -1));
-  for (const { subjectId, session } of occurrences) {
-    if (!session) counts.set(subjectId, (counts.get(subjectId) ?? 0) + 1);
-  }
-  return counts;
+  return sumWeightsBySubject(occurrences.filter((occurrence) => !occurrence.session));
 }
 
 /** Ids of the subjects with an undated baseline that gained past classes from a timetable change. */

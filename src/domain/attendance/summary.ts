@@ -65,6 +65,11 @@ export function findSubjectSummary(data: AppData, subjectId: string): SubjectSum
   return summarizeSemester(data).subjects.find((summary) => summary.subject.id === subjectId);
 }
 
+/** The same subject and target, with a supposed `tally` in place of the real one. */
+export function projectSummary(summary: SubjectSummary, tally: Tally): SubjectSummary {
+  return { ...summary, ...tally, zone: getZone(tally, summary.target, summary.missWeight) };
+}
+
 type TargetedTally = Tally & { target: number };
 
 /** Negative when `left` has the lower signed margin (share minus target). Needs `held` above 0. */
@@ -74,7 +79,7 @@ export function compareMargins(left: TargetedTally, right: TargetedTally): numbe
 
 const ZONE_ORDER: Zone[] = ["below", "edge", "safe", "empty"];
 
-export function sortWorstFirst(summaries: readonly SubjectSummary[]): SubjectSummary[] {
+export function sortWorstFirst<Item extends Summary>(summaries: readonly Item[]): Item[] {
   return [...summaries].sort(
     (left, right) =>
       ZONE_ORDER.indexOf(left.zone) - ZONE_ORDER.indexOf(right.zone) || compareMargins(left, right),

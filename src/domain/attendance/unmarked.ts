@@ -1,5 +1,10 @@
 import { getEarliestDate, getLatestDate, type IsoDate } from "../dates";
-import { hasEnded, listOccurrences, type Occurrence } from "../schedule/occurrences";
+import {
+  hasEnded,
+  listOccurrences,
+  sumWeightsBySubject,
+  type Occurrence,
+} from "../schedule/occurrences";
 import type { AppData } from "../schema";
 import { getSubject } from "../subjects/lookup";
 import type { DateTime } from "../times";
@@ -25,10 +30,7 @@ export function listUnmarked(
 
 /** Unmarked periods from `today` to the semester's end, by subject id. */
 export function countRemainingPeriods(data: AppData, today: IsoDate): Map<string, number> {
+  const counts = sumWeightsBySubject(listUncounted(data, today, data.semester.endDate));
   // A subject without slots gets no entry: its remaining classes are unknown, not 0.
-  const counts = new Map(data.slots.map((slot) => [slot.subjectId, 0]));
-  for (const { subjectId, weight } of listUncounted(data, today, data.semester.endDate)) {
-    counts.set(subjectId, (counts.get(subjectId) ?? 0) + weight);
-  }
-  return counts;
+  return new Map(data.slots.map(({ subjectId }) => [subjectId, counts.get(subjectId) ?? 0]));
 }

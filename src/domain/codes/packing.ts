@@ -64,3 +64,8 @@ export function createLookupTable<Row extends unknown[]>(): LookupTable<Row> {
     },
   };
 }
+
+/** Codes hold no ids, so an unpacked item takes its id from its index. */
+export function toId(index: number): string {
+  return (index + 1).toString(36);
+}

@@ -105,3 +105,10 @@ export function hasStarted({ date, start }: Occurrence, now: DateTime): boolean 
 export function hasEnded({ date, end }: Occurrence, now: DateTime): boolean {
   return date < now.date || (date === now.date && end <= now.time);
 }
+
+export function sumWeightsBySubject(occurrences: readonly Occurrence[]): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { subjectId, weight } of occurrences)
+    totals.set(subjectId, (totals.get(subjectId) ?? 0) + weight);
+  return totals;
+}

@@ -1,13 +1,19 @@
-import { getWeekStart, shiftDate, type IsoDate } from "../dates";
-import type { AppData, SemesterDates } from "../schema";
+import { getWeekStart, shiftDate, type IsoDate, type DateRange } from "../dates";
+import type { AppData } from "../schema";
 
 const DEFAULT_TARGET = 75;
 const DEFAULT_WEEK_COUNT = 17;
 
 /** From this week's Monday to the last Sunday of a typical semester. */
-export function getDefaultSemesterDates(today: IsoDate): SemesterDates {
+function getDefaultSemesterDates(today: IsoDate): DateRange {
   const startDate = getWeekStart(today);
   return { startDate, endDate: shiftDate(startDate, DEFAULT_WEEK_COUNT * 7 - 1) };
+}
+
+/** As the default, but from next Monday when the previous semester ends in this week. */
+export function getNextSemesterDates(previous: DateRange, today: IsoDate): DateRange {
+  const endsThisWeek = getWeekStart(previous.endDate) === getWeekStart(today);
+  return getDefaultSemesterDates(endsThisWeek ? shiftDate(today, 7) : today);
 }
 
 /** The data of a fresh install. */

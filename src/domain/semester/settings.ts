@@ -1,12 +1,6 @@
-import type { IsoDate } from "../dates";
+import type { DateRange, IsoDate } from "../dates";
 import { RuleError } from "../errors";
-import {
-  getSemesterDatesError,
-  type AppData,
-  type Profile,
-  type Semester,
-  type SemesterDates,
-} from "../schema";
+import { getSemesterDatesError, type AppData, type Profile, type Semester } from "../schema";
 
 export function updateProfile(data: AppData, changes: Partial<Profile>): AppData {
   return { ...data, profile: { ...data.profile, ...changes } };
@@ -23,7 +17,7 @@ export function rewindCatchUp(data: AppData, date: IsoDate): AppData {
 }
 
 /** Deletes nothing: sessions outside the new dates still count. */
-export function setSemesterDates(data: AppData, { startDate, endDate }: SemesterDates): AppData {
+export function setSemesterDates(data: AppData, { startDate, endDate }: DateRange): AppData {
   if (startDate === data.semester.startDate && endDate === data.semester.endDate) return data;
   const error = getSemesterDatesError({ startDate, endDate });
   if (error) throw new RuleError(`Invalid startDate ${startDate} and endDate ${endDate}`, error);
@@ -32,7 +26,7 @@ export function setSemesterDates(data: AppData, { startDate, endDate }: Semester
   return startDate < data.semester.startDate ? rewindCatchUp(updated, startDate) : updated;
 }
 
-export type ProfileSettings = Pick<Profile, "name" | "photoUri" | "defaultTarget"> & SemesterDates;
+export type ProfileSettings = Pick<Profile, "name" | "photoUri" | "defaultTarget"> & DateRange;
 
 export function applyProfileSettings(data: AppData, settings: ProfileSettings): AppData {
   const { name, photoUri, defaultTarget } = settings;

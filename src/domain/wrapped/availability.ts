@@ -1,12 +1,11 @@
-import { shiftDate, type IsoDate } from "../dates";
-import type { SemesterDates } from "../schema";
+import { shiftDate, type IsoDate, type DateRange } from "../dates";
 
 const DAYS_BEFORE_END = 7;
 
-export function getWrappedOpeningDate({ endDate }: SemesterDates): IsoDate {
+export function getWrappedOpeningDate({ endDate }: DateRange): IsoDate {
   return shiftDate(endDate, -DAYS_BEFORE_END);
 }
 
-export function isWrappedOpen(semester: SemesterDates, today: IsoDate): boolean {
+export function isWrappedOpen(semester: DateRange, today: IsoDate): boolean {
   return today >= getWrappedOpeningDate(semester);
 }

@@ -3,8 +3,8 @@ import { computeStreaks, listActivityWeeks, type ActivityDay } from "../attendan
 import { summarizeSemester, type SubjectSummary, type Summary } from "../attendance/summary";
 import { compareShares, countMissed, tallySessions, type Tally } from "../attendance/tally";
 import { groupBy, sortBy, sumBy } from "../collections";
-import { getWeekday, type IsoDate, type Weekday } from "../dates";
-import type { AppData, Profile, SemesterDates, Session } from "../schema";
+import { getWeekday, type IsoDate, type Weekday, type DateRange } from "../dates";
+import type { AppData, Profile, Session } from "../schema";
 import { getDurationMinutes } from "../times";
 import { listHighlights, type Highlight } from "./highlights";
 import { getPersona } from "./persona";
@@ -16,7 +16,7 @@ export interface WeekdayTally extends Tally {
 
 export interface WrappedStatistics {
   profile: Pick<Profile, "name" | "photoUri">;
-  semester: SemesterDates;
+  semester: DateRange;
   isFinal: boolean;
   overall: Summary;
   persona: Persona;

@@ -9,6 +9,7 @@ import type { StoredName } from "../../db/keys";
 import { isSetupComplete } from "../../domain/semester/initialData";
 import { useActions, useStoreValue } from "../../hooks/useStore";
 import { createRecoveryActions } from "../../state/actions/recovery";
+import type { ScreenProps } from "../../types/routes";
 import { formatList } from "../../utils/lists";
 import { formatCount } from "../../utils/plurals";
 
@@ -25,7 +26,7 @@ const STORED_NAME_LABELS: Record<StoredName, string> = {
   archive: "past semesters",
 };
 
-export default function DataRecovery(): ReactNode {
+export default function DataRecovery({ navigation }: ScreenProps<"DataRecovery">): ReactNode {
   const failedLoad = useStoreValue((state) => state.failedLoad);
   const { retryLoad, keepReadableData, resetData } = useActions(createRecoveryActions);
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
@@ -71,6 +72,11 @@ export default function DataRecovery(): ReactNode {
             onPress={() => keepReadableData(data)}
           />
         )}
+        <Button
+          variant="tonal"
+          label="Restore backup"
+          onPress={() => navigation.navigate("Restore")}
+        />
         <Button
           variant="dangerLink"
           label="Start fresh"

@@ -12,13 +12,15 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useActions, useAppData } from "../../hooks/useStore";
 import { createSettingsActions } from "../../state/actions/settings";
 import { formatDateRange } from "../../utils/dateText";
+import { formatCount } from "../../utils/plurals";
 import { BatchRow } from "./components/BatchRow";
 import { LinkRow } from "./components/LinkRow";
+import { ReminderRows } from "./components/ReminderRows";
 import { SettingsGroup } from "./components/SettingsGroup";
 
 export default function Settings(): ReactNode {
   const navigation = useAppNavigation();
-  const { profile, semester } = useAppData();
+  const { profile, semester, archive } = useAppData();
   const { selectTheme } = useActions(createSettingsActions);
   const semesterDates = formatDateRange(semester.startDate, semester.endDate);
 
@@ -42,6 +44,7 @@ export default function Settings(): ReactNode {
           isOn={profile.theme === "dark"}
           onChange={(isDark) => selectTheme(isDark ? "dark" : "light")}
         />
+        <ReminderRows />
       </SettingsGroup>
 
       <SettingsGroup title="Share & backup">
@@ -59,6 +62,27 @@ export default function Settings(): ReactNode {
           title="Import timetable"
           detail="Scan, paste or choose a picture"
         />
+        <LinkRow
+          route="Backup"
+          icon="save"
+          color="success"
+          title="Back up"
+          detail="Everything in one code"
+        />
+        <LinkRow
+          route="Restore"
+          icon="refresh"
+          color="success"
+          title="Restore backup"
+          detail="Replaces what is on this phone"
+        />
+        <LinkRow
+          route="Report"
+          icon="document-text"
+          color="warning"
+          title="Share report"
+          detail="As plain text"
+        />
       </SettingsGroup>
 
       <SettingsGroup title="Semester">
@@ -70,6 +94,20 @@ export default function Settings(): ReactNode {
           detail={`${semesterDates} · ${profile.defaultTarget}%`}
         />
         <BatchRow />
+        <LinkRow
+          route="NewSemester"
+          icon="school"
+          color="secondary"
+          title="Start new semester"
+          detail="Puts this one away whole"
+        />
+        <LinkRow
+          route="PastSemesters"
+          icon="archive"
+          color="secondary"
+          title="Past semesters"
+          detail={archive.length === 0 ? "None yet" : formatCount(archive.length, "semester")}
+        />
       </SettingsGroup>
 
       <InlineMessage

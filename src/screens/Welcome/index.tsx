@@ -48,6 +48,11 @@ export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNo
           label="Import classmate timetable"
           onPress={() => navigation.navigate("ImportTimetable")}
         />
+        <Button
+          variant="link"
+          label="Restore backup"
+          onPress={() => navigation.navigate("Restore")}
+        />
       </Column>
       <InlineMessage
         isCentered

@@ -22,8 +22,12 @@ export function createSettingsActions({ commit }: ActionContext): SettingsAction
     selectTheme: (theme) => commit((data) => updateProfile(data, { theme })),
     renameTimetable: (title) => commit((data) => updateSemester(data, { title })),
     markWrappedSeen: () =>
-      commit((data, now) =>
-        data.semester.wrappedSeenAt ? data : updateSemester(data, { wrappedSeenAt: now.timestamp }),
+      commit(
+        (data, now) =>
+          data.semester.wrappedSeenAt
+            ? data
+            : updateSemester(data, { wrappedSeenAt: now.timestamp }),
+        { isAutomatic: true },
       ),
     selectBatch: (batch) => commit((data, now) => setStudentBatch(data, batch, now.date)),
   };

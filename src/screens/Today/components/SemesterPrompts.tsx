@@ -1,14 +1,26 @@
 import type { ReactNode } from "react";
 import { createDeferredComponent } from "../../../components/createDeferredComponent";
+import { Button } from "../../../components/UI/Button";
 import { isWrappedOpen } from "../../../domain/wrapped/availability";
-import { useStoreValue } from "../../../hooks/useStore";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useStoreValue, useToday } from "../../../hooks/useStore";
 
 const WrappedBanner = createDeferredComponent(() => import("../../../components/WrappedBanner"));
 
 export function SemesterPrompts(): ReactNode {
-  const invitesToWrapped = useStoreValue(
-    ({ data: { semester }, now }) =>
-      isWrappedOpen(semester, now.date) && semester.wrappedSeenAt === null,
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const semester = useStoreValue((state) => state.data.semester);
+  return (
+    <>
+      {isWrappedOpen(semester, today) && semester.wrappedSeenAt === null && <WrappedBanner />}
+      {today > semester.endDate && (
+        <Button
+          icon="school"
+          label="Start new semester"
+          onPress={() => navigation.navigate("NewSemester")}
+        />
+      )}
+    </>
   );
-  return <>{invitesToWrapped && <WrappedBanner />}</>;
 }
