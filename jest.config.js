@@ -14,6 +14,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{src,test}/**/*.test.tsx", "<rootDir>/src/device/**/*.test.ts"],
     transform: createTransform(platform),
+    setupFiles: ["<rootDir>/test/setUpNativeLibraries.ts"],
   };
 }
 

@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { toStorageEntries } from "../../dev/samples/storeSample";
 import { DEV_SETTINGS_KEY } from "../../dev/settings";
+import { COLLECTION_NAMES } from "../../src/domain/schema";
 
 export { expect };
 
@@ -106,4 +107,11 @@ export function readCollection(page: Page, name: string) {
 
 export function readStorage(page: Page) {
   return page.evaluate(() => ({ ...localStorage }));
+}
+
+export async function readAppData(page: Page) {
+  const entries = await Promise.all(
+    COLLECTION_NAMES.map(async (name) => [name, await readCollection(page, name)]),
+  );
+  return Object.fromEntries(entries);
 }

@@ -76,3 +76,12 @@ export async function dragBy(locator: Locator, deltaX: number, deltaY: number) {
   await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
   await mouse.up();
 }
+
+/** Returns a function that reads how many taps the page has had since this call. */
+export async function startCountingTaps(page: Page) {
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    window.addEventListener("pointerdown", () => (window.tapCount += 1), true);
+  });
+  return () => page.evaluate(() => window.tapCount);
+}

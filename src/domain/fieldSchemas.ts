@@ -20,8 +20,11 @@ export const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
 export const DateSchema = v.pipe(
   v.string(),
   v.isoDate(),
-  // The pattern alone accepts 30 February, and `Date` maps years below 100 to the 1900s.
-  v.check((date) => date >= "1900" && parseIsoDate(date).getDate() === getDayOfMonth(date)),
+  // Within this range, any two dates are close enough for a code's day offsets.
+  v.minValue("1970-01-01"),
+  v.maxValue("2199-12-31"),
+  // The pattern alone accepts 30 February.
+  v.check((date) => parseIsoDate(date).getDate() === getDayOfMonth(date)),
 );
 
 export const TimeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));

@@ -1,0 +1,8 @@
+import "react-native-gesture-handler/jestSetup";
+
+// Each library's own published mock of its native side.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
