@@ -32,7 +32,7 @@ async function openRestoreOnFreshInstall(page) {
 
 async function restoreAndReload(page) {
   await pressButton(page, "Restore");
-  await page.getByTestId("overall").waitFor();
+  await getText(page, "Backup restored").waitFor();
   await page.reload();
   await expect(getText(page, "Morning, Asha")).toBeVisible();
   return readAppData(page);

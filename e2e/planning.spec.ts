@@ -4,7 +4,6 @@ import {
   getText,
   openSetting,
   openTab,
-  pickDate,
   pressButton,
   readClipboard,
   selectOption,
@@ -16,8 +15,9 @@ test("check 6: a week with 2 slots at 31/41 predicts 31/43 = 72.1%, flagged", as
     data: buildData({ subjects, slots: [buildSlot(), buildSlot({ id: "thu", weekday: 4 })] }),
   });
   await openTab(page, "Plan");
-  await pickDate(page, "From", "18 January 2027");
-  await pickDate(page, "To", "24 January 2027");
+  await pressButton(page, /^From:/);
+  await pressButton(page, "Monday 18 January 2027");
+  await pressButton(page, "Sunday 24 January 2027");
   await expect(page.getByTestId("prediction-X")).toContainText(
     /75\.6%.*72\.1%.*31\/43.*Below target/,
   );

@@ -44,10 +44,10 @@ async function openImportOnFreshInstall(page) {
 
 async function finishFirstRun(page) {
   await pressButton(page, /^Add \d+ subjects/);
-  await pressButton(page, "Skip");
-  await getField(page, "Your name").click();
+  await expect(getField(page, "Your name")).toBeFocused();
   await page.keyboard.type("Ravi");
   await pressButton(page, "Continue");
+  await pressButton(page, "Skip");
   await page.getByTestId("overall").waitFor();
 }
 
@@ -174,8 +174,8 @@ test.describe("a mid-term update after six marked weeks", () => {
 
   test("previews exactly the two changes", async ({ page }) => {
     await expect(page.getByRole("listitem")).toHaveText([
-      "Wed 17:00: Room TTB218 becomes 310",
       "Mon 16:00 moves to 18:00",
+      "Room TTB218 becomes 310 for Wed 17:00",
     ]);
   });
 

@@ -1,6 +1,13 @@
 import { buildData, buildSession, buildSlot, buildSubject } from "../test/builders";
 import { expect, launchApp, test } from "./support/fixtures";
-import { fillField, getButton, getText, pressButton } from "./support/interactions";
+import {
+  fillField,
+  getButton,
+  getField,
+  getText,
+  openSetting,
+  pressButton,
+} from "./support/interactions";
 
 const data = buildData({
   subjects: [buildSubject({ baseAttended: 30, baseHeld: 40 })],
@@ -32,7 +39,7 @@ test("a double tap marks once, and the mark survives a reload", async ({ page })
 
 test("a mark can be cleared", async ({ page }) => {
   await launchApp(page, { data: { ...data, sessions: [buildSession("2027-01-04", "absent")] } });
-  await pressButton(page, "Clear mark");
+  await pressButton(getFirstClass(page), "Clear mark");
   await expect(getFirstClass(page)).toContainText("30/40");
 });
 
@@ -58,4 +65,23 @@ test("a holiday is shown by name", async ({ page }) => {
     data: { ...data, holidays: [{ id: "1", date: "2027-01-04", name: "Pongal" }] },
   });
   await expect(getText(page, "Holiday: Pongal")).toBeVisible();
+});
+
+test("marking moves none of the buttons", async ({ page }) => {
+  await launchApp(page, { data });
+  const button = getButton(getFirstClass(page), /^Cancelled/);
+  await button.waitFor();
+  await page.evaluate(() => document.fonts.ready);
+  const boxBefore = await button.boundingBox();
+  await button.click();
+  expect(await button.boundingBox()).toEqual(boxBefore);
+});
+
+test("a form does not offer to undo a change made before it opened", async ({ page }) => {
+  await launchApp(page, { data });
+  await pressButton(page, "Mark all");
+  await pressButton(page, "All absent");
+  await openSetting(page, "Asha");
+  await expect(getField(page, "Your name")).toBeVisible();
+  await expect(getButton(page, "Undo")).toBeHidden();
 });

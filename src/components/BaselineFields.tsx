@@ -43,6 +43,7 @@ export function BaselineFields({
         <ToggleRow
           role="checkbox"
           title="I'm only correcting my starting numbers"
+          detail="Your records are still added on top."
           isOn={value.isCorrection}
           onChange={(isCorrection) => onChange({ ...value, isCorrection })}
         />

@@ -2,13 +2,12 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { shallow } from "zustand/shallow";
 import { SPACE } from "../constants/tokens";
-import { isInBaseline } from "../domain/attendance/baseline";
 import type { Occurrence } from "../domain/schedule/occurrences";
 import type { Session } from "../domain/schema";
 import { useActions, useSubjectSummary } from "../hooks/useStore";
 import { useTimeFormat } from "../hooks/useTimeFormat";
 import { createMarkingActions } from "../state/actions/marking";
-import { formatFraction, formatStatusLine } from "../utils/attendanceText";
+import { formatBaselineNote, formatFraction, formatStatusLine } from "../utils/attendanceText";
 import { joinDetails } from "../utils/lists";
 import { ZONE_APPEARANCE } from "./appearance";
 import { Percentage } from "./Percentage";
@@ -36,6 +35,7 @@ function ClassCardContent({ occurrence, onEditExtra, note, isInline }: ClassCard
   if (!summary) return null;
 
   const { session, room, block, weight, date } = occurrence;
+  const baselineNote = formatBaselineNote(summary.subject, date);
   const details = joinDetails(
     formatRange(occurrence),
     [room, block].filter(Boolean).join(", "),
@@ -63,27 +63,25 @@ function ClassCardContent({ occurrence, onEditExtra, note, isInline }: ClassCard
         </Text>
       </Row>
       <StatusButtons status={session?.status} onSelect={(status) => markClass(occurrence, status)}>
-        {session?.isExtra && (
+        {session?.isExtra ? (
           <IconButton
             icon="create-outline"
             color="muted"
             label="Edit extra class"
             onPress={() => onEditExtra(session)}
           />
-        )}
-        {session && !session.isExtra && (
+        ) : (
           <IconButton
             icon="backspace-outline"
             color="muted"
             label="Clear mark"
-            onPress={() => deleteRecord(session.id)}
+            isDisabled={!session}
+            onPress={() => session && deleteRecord(session.id)}
           />
         )}
       </StatusButtons>
       {note !== undefined && <InlineMessage icon="time-outline" text={note} />}
-      {isInBaseline(summary.subject, date) && (
-        <InlineMessage text="Inside the portal's numbers, so it isn't added again." />
-      )}
+      {baselineNote !== null && <InlineMessage text={baselineNote} />}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { Touchable } from "./UI/Touchable";
 export interface DayAppearance {
   isSelected?: boolean;
   isDisabled?: boolean;
+  isDashed?: boolean;
   tint?: ColorRole;
   /** Drawn under the day's number. */
   marker?: ReactNode;
@@ -90,7 +91,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactNode {
   const handlers = useContext(DayHandlersContext);
   if (!date || !handlers) return null;
 
-  const { isSelected, isDisabled, tint, marker, description } = handlers.getDayAppearance(
+  const { isSelected, isDisabled, isDashed, tint, marker, description } = handlers.getDayAppearance(
     date.dateString,
   );
   const labelParts = [
@@ -105,7 +106,8 @@ function CalendarDay({ date }: { date?: DateData }): ReactNode {
       onPress={() => handlers.onPressDate(date.dateString)}
       style={[
         styles.day,
-        date.dateString === today && styles.today,
+        isDashed && styles.dashed,
+        date.dateString === today && [styles.dashed, styles.today],
         tint && { backgroundColor: createTint(palette, tint) },
         isSelected && styles.selected,
       ]}
@@ -133,6 +135,7 @@ const useStyles = createStyleHook((palette) => ({
     marginHorizontal: 1,
     borderRadius: RADIUS.control,
   },
-  today: { borderWidth: 1, borderStyle: "dashed", borderColor: palette.primary },
+  dashed: { borderWidth: 1, borderStyle: "dashed", borderColor: palette.muted },
+  today: { borderColor: palette.primary },
   selected: { backgroundColor: palette.primary },
 }));

@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 import { RADIUS, SPACE } from "../constants/tokens";
-import { createStyleHook } from "../hooks/usePalette";
 import { useServices } from "../hooks/contexts";
+import { createStyleHook } from "../hooks/usePalette";
 import { useStoreValue } from "../hooks/useStore";
+import { useUndoOffer } from "../hooks/useUndoOffer";
 import type { Notice } from "../state/store";
 import { Button } from "./UI/Button";
 import { Icon } from "./UI/Icon";
@@ -13,12 +14,21 @@ import { Text } from "./UI/Text";
 
 const NOTICE_TIMEOUT_MS = { info: 4_000, error: 10_000 };
 
+interface NoticeBarProps {
+  isVisible?: boolean;
+  /** Also offers to undo a change that was made before this bar's screen or sheet opened. */
+  showsEarlierUndo?: boolean;
+}
+
 /** Takes its own space in the layout, so that it never covers a control. */
-export function NoticeBar({ showsErrorsOnly = false }: { showsErrorsOnly?: boolean }): ReactNode {
+export function NoticeBar({
+  isVisible = true,
+  showsEarlierUndo = false,
+}: NoticeBarProps): ReactNode {
   const { save, undo, dismissNotice, dismissUndoOffer } = useServices().store.getState();
   const hasSaveFailed = useStoreValue((state) => state.hasSaveFailed);
   const notice = useStoreValue((state) => state.notice);
-  const undoOffer = useStoreValue((state) => state.undoOffer);
+  const undoOffer = useUndoOffer(showsEarlierUndo);
 
   useEffect(() => {
     if (!notice) return undefined;
@@ -26,6 +36,7 @@ export function NoticeBar({ showsErrorsOnly = false }: { showsErrorsOnly?: boole
     return () => clearTimeout(timer);
   }, [notice, dismissNotice]);
 
+  if (!isVisible) return null;
   return (
     <>
       {hasSaveFailed && (
@@ -33,10 +44,8 @@ export function NoticeBar({ showsErrorsOnly = false }: { showsErrorsOnly?: boole
           <Button variant="link" label="Retry" onPress={save} />
         </NoticeRow>
       )}
-      {notice && (notice.tone === "error" || !showsErrorsOnly) && (
-        <NoticeRow {...notice} onDismiss={dismissNotice} />
-      )}
-      {undoOffer && !notice && !showsErrorsOnly && (
+      {notice && <NoticeRow {...notice} onDismiss={dismissNotice} />}
+      {undoOffer && (
         <NoticeRow tone="info" message={undoOffer.message} onDismiss={dismissUndoOffer}>
           <Button variant="link" label="Undo" onPress={undo} />
         </NoticeRow>

@@ -24,7 +24,7 @@ interface ProfileFormProps {
   title: string;
   submitLabel: string;
   showsDates: boolean;
-  onSaved?: () => void;
+  onSaved: () => void;
 }
 
 /** The screen for the name, photo, semester dates and default target, at setup and afterwards. */
@@ -88,6 +88,7 @@ export function ProfileForm({
         </Row>
         <TextField
           label="Your name"
+          autoFocus={profile.name === ""}
           autoCapitalize="words"
           autoComplete="given-name"
           value={draft.name}
@@ -119,11 +120,7 @@ export function ProfileForm({
           The minimum attendance that your college asks for. A subject can have its own.
         </Text>
       </Card>
-      <UnsavedChangesGuard
-        hasEdits={hasEdits}
-        isFinished={isSaved}
-        onFinished={() => onSaved?.()}
-      />
+      <UnsavedChangesGuard hasEdits={hasEdits} isFinished={isSaved} onFinished={onSaved} />
     </Screen>
   );
 }

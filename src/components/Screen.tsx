@@ -14,6 +14,7 @@ interface ScreenLayoutProps {
   footer?: ReactNode;
   /** A tab leaves the bottom inset to the tab bar. */
   isTab?: boolean;
+  showsEarlierUndo?: boolean;
   /** False when the child scrolls by itself, as a virtualised list does. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -24,6 +25,7 @@ export function Screen({
   header,
   footer,
   isTab,
+  showsEarlierUndo = isTab,
   isScrollable = true,
   scrollRef,
   children,
@@ -53,7 +55,7 @@ export function Screen({
           )}
           <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
         </View>
-        {isFocused && <NoticeBar />}
+        <NoticeBar isVisible={isFocused} showsEarlierUndo={showsEarlierUndo} />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

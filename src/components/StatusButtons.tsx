@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "../constants/tokens";
 import { STATUSES, type Status } from "../domain/schema";
 import { usePalette } from "../hooks/usePalette";
@@ -8,6 +8,8 @@ import { Icon } from "./UI/Icon";
 import { Text } from "./UI/Text";
 import { Touchable } from "./UI/Touchable";
 
+const MIN_WIDTH_FOR_ICONS = 360;
+
 interface StatusButtonsProps {
   status?: Status;
   onSelect: (status: Status) => void;
@@ -15,34 +17,47 @@ interface StatusButtonsProps {
   children?: ReactNode;
 }
 
+/** The layout never depends on `status`, so the second tap of a double tap hits the same button. */
 export function StatusButtons({ status, onSelect, children }: StatusButtonsProps): ReactNode {
-  const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <View style={styles.row}>
-      {STATUSES.map((option) => {
-        const { label, color, icon } = STATUS_APPEARANCE[option];
-        const isSelected = option === status;
-        return (
-          <Touchable
-            key={option}
-            aria-label={isSelected ? `${label}, selected` : label}
-            onPress={() => onSelect(option)}
-            style={[
-              styles.button,
-              { backgroundColor: isSelected ? palette[color] : palette.raised },
-            ]}
-          >
-            {(isSelected || !status) && (
-              <Icon name={icon} size={16} color={isSelected ? "onPrimary" : color} />
-            )}
-            <Text variant="captionStrong" color={isSelected ? "onPrimary" : "text"}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {STATUSES.map((option) => (
+        <StatusButton
+          key={option}
+          status={option}
+          isSelected={option === status}
+          hasIcon={hasIcon}
+          onSelect={onSelect}
+        />
+      ))}
       {children}
     </View>
+  );
+}
+
+interface StatusButtonProps {
+  status: Status;
+  isSelected: boolean;
+  hasIcon: boolean;
+  onSelect: (status: Status) => void;
+}
+
+function StatusButton({ status, isSelected, hasIcon, onSelect }: StatusButtonProps): ReactNode {
+  const palette = usePalette();
+  const { label, color, icon } = STATUS_APPEARANCE[status];
+  return (
+    <Touchable
+      aria-label={isSelected ? `${label}, selected` : label}
+      onPress={() => onSelect(status)}
+      style={[styles.button, { backgroundColor: isSelected ? palette[color] : palette.raised }]}
+    >
+      {hasIcon && <Icon name={icon} size={16} color={isSelected ? "onPrimary" : color} />}
+      <Text variant="captionStrong" color={isSelected ? "onPrimary" : "text"}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -55,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 3,
-    paddingHorizontal: 3,
+    paddingHorizontal: SPACE.xxs,
     borderRadius: RADIUS.control,
   },
 });

@@ -1,28 +1,48 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useStoreValue } from "../hooks/useStore";
+import { SubjectTitle } from "./SubjectTitle";
+import { Button } from "./UI/Button";
 import { ChipGroup } from "./UI/ChipGroup";
-import { InlineMessage } from "./UI/InlineMessage";
-import { Column } from "./UI/Layout";
+import { Row } from "./UI/Layout";
+
+export const MISSING_SUBJECT_ERROR = "Choose a subject.";
 
 interface SubjectPickerProps {
   value: string | undefined;
   onChange: (subjectId: string) => void;
-  showsErrors: boolean;
 }
 
-export function SubjectPicker({ value, onChange, showsErrors }: SubjectPickerProps): ReactNode {
+/** Collapses to one row once a subject is chosen, which brings the rest of the form into view. */
+export function SubjectPicker({ value, onChange }: SubjectPickerProps): ReactNode {
   const subjects = useStoreValue((state) => state.data.subjects);
-  const choices = subjects.map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    dotColor: color,
-  }));
+  const [isChanging, setIsChanging] = useState(false);
+  const subject = subjects.find(({ id }) => id === value);
+
+  if (subject && !isChanging) {
+    return (
+      <Row>
+        <SubjectTitle fill subject={subject} />
+        {subjects.length > 1 && (
+          <Button
+            variant="link"
+            label="Change"
+            accessibilityLabel="Change subject"
+            onPress={() => setIsChanging(true)}
+          />
+        )}
+      </Row>
+    );
+  }
+
   return (
-    <Column gap="xs">
-      {showsErrors && value === undefined && (
-        <InlineMessage tone="error" text="Choose a subject." />
-      )}
-      <ChipGroup label="Subject" choices={choices} value={value} onChange={onChange} />
-    </Column>
+    <ChipGroup
+      label="Subject"
+      choices={subjects.map(({ id, name, color }) => ({ value: id, label: name, dotColor: color }))}
+      value={value}
+      onChange={(subjectId) => {
+        setIsChanging(false);
+        onChange(subjectId);
+      }}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { Outlook } from "../domain/attendance/outlook";
 import type { Summary } from "../domain/attendance/summary";
 import type { Subject } from "../domain/schema";
 import { formatFraction, formatShortfall } from "../utils/attendanceText";
@@ -13,17 +14,17 @@ import { Text } from "./UI/Text";
 interface SubjectSummaryCardProps {
   subject: Pick<Subject, "name" | "code" | "color">;
   summary: Summary;
-  remainingCount?: number;
+  outlook?: Outlook;
   onPress?: () => void;
 }
 
 export function SubjectSummaryCard({
   subject,
   summary,
-  remainingCount,
+  outlook,
   onPress,
 }: SubjectSummaryCardProps): ReactNode {
-  const shortfall = formatShortfall(summary, remainingCount);
+  const shortfall = formatShortfall(summary, outlook);
   return (
     <Card gap="xs" onPress={onPress}>
       <Row>

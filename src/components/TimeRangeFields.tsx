@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import {
   parseTimeInput,
   parseTimeRangeInput,
+  resolveEndMeridiem,
   type TimeInput,
   type TimeRangeInput,
 } from "../domain/input/time";
@@ -18,7 +19,7 @@ interface TimeRangeFieldsProps {
   defaultDurationMinutes?: number;
 }
 
-/** Start and end fields. The end follows the start, at the same duration, until it is typed. */
+/** Start and end fields. The end follows the start, at the same duration, unless it was typed. */
 export function TimeRangeFields({
   value,
   onChange,
@@ -27,26 +28,30 @@ export function TimeRangeFields({
 }: TimeRangeFieldsProps): ReactNode {
   const timeFormat = useTimeFormat();
   const { start, end } = parseTimeRangeInput(value);
-  const [isEndTyped, setIsEndTyped] = useState(false);
-  const [durationMinutes] = useState(
-    start.isValid && end.isValid
-      ? getDurationMinutes({ start: start.value, end: end.value })
-      : defaultDurationMinutes,
-  );
+  const typedEndRef = useRef<TimeInput>(null);
+  // A half-typed start has no valid duration, so the duration is remembered between keystrokes.
+  const followingRef = useRef<{ end: TimeInput; durationMinutes: number }>(null);
+
+  function getDuration(): number {
+    if (followingRef.current?.end === value.end) return followingRef.current.durationMinutes;
+    if (!start.isValid || !end.isValid) return defaultDurationMinutes;
+    return getDurationMinutes({ start: start.value, end: end.value });
+  }
 
   function changeStart(input: TimeInput): void {
     const time = parseTimeInput(input).value;
-    if (time === undefined || isEndTyped) onChange({ ...value, start: input });
-    else
-      onChange({
-        start: input,
-        end: timeFormat.toInput(createTimeRange(time, durationMinutes).end),
-      });
+    const durationMinutes = getDuration();
+    const keepsEnd = time === undefined || typedEndRef.current === value.end;
+    const endInput = keepsEnd
+      ? value.end
+      : timeFormat.toInput(createTimeRange(time, durationMinutes).end);
+    followingRef.current = { end: endInput, durationMinutes };
+    onChange({ start: input, end: endInput });
   }
 
   function changeEnd(input: TimeInput): void {
-    setIsEndTyped(true);
-    onChange({ ...value, end: input });
+    typedEndRef.current = resolveEndMeridiem({ start: value.start, end: input });
+    onChange({ ...value, end: typedEndRef.current });
   }
 
   return (

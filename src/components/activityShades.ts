@@ -1,6 +1,7 @@
 import type { ViewStyle } from "react-native";
 import type { Palette } from "../constants/palettes";
-import type { Tally } from "../domain/attendance/tally";
+import type { ActivityDay } from "../domain/attendance/activity";
+import type { IsoDate } from "../domain/dates";
 import { applyOpacity } from "../utils/colors";
 
 export const SHADE_LABELS = {
@@ -8,13 +9,17 @@ export const SHADE_LABELS = {
   most: "Half or more",
   few: "Under half",
   missed: "All missed",
+  unmarked: "Unmarked",
+  holiday: "Holiday",
   empty: "No classes",
 };
 
 export type Shade = keyof typeof SHADE_LABELS;
 
-export function getShade({ attended, held }: Tally): Shade {
-  if (held === 0) return "empty";
+export function getShade(day: ActivityDay, today: IsoDate): Shade {
+  const { attended, held } = day;
+  if (day.isHoliday) return "holiday";
+  if (held === 0) return day.hasUncountedClass && day.date < today ? "unmarked" : "empty";
   if (attended === 0) return "missed";
   if (attended === held) return "all";
   return 2 * attended >= held ? "most" : "few";
@@ -34,6 +39,10 @@ export function getShadeStyle(shade: Shade, palette: Palette): ViewStyle {
         borderWidth: 1.5,
         borderColor: palette.danger,
       };
+    case "unmarked":
+      return { borderWidth: 1, borderStyle: "dashed", borderColor: palette.muted };
+    case "holiday":
+      return { backgroundColor: applyOpacity(palette.secondary, 0.3) };
     case "empty":
       return { backgroundColor: palette.raised };
   }

@@ -6,7 +6,7 @@ import { createMemoryStorage } from "../../test/memoryStorage";
 import { decodeBackup, encodeBackup } from "../domain/codes/backupCode";
 import { COLLECTION_NAMES } from "../domain/schema";
 import { loadStoredData } from "./load";
-import { recreateMissingSubjects } from "./recovery";
+import { recoverReadableData } from "./recovery";
 
 const now = buildNow("2027-01-20");
 const data = buildData({
@@ -33,10 +33,7 @@ test.each(Object.keys(storedValues))(
       fc.asyncProperty(texts, async (text) => {
         const storage = createMemoryStorage(data);
         storage.values.set(`leeway:${name}`, text);
-        const readableData = recreateMissingSubjects(
-          (await loadStoredData(storage, now.date)).data,
-          now,
-        );
+        const readableData = recoverReadableData(await loadStoredData(storage, now.date), now);
 
         expectValidData(readableData);
         const namedData = { ...readableData, profile: { ...readableData.profile, name: "Asha" } };

@@ -1,9 +1,11 @@
 import type { AppData, Subject } from "../domain/schema";
+import { createInitialData } from "../domain/semester/initialData";
 import { findMissingSubjectIds } from "../domain/subjects/lookup";
 import { getNextColor } from "../domain/subjects/subjectEdits";
 import type { DateTime } from "../domain/times";
 import type { KeyValueStorage } from "../types/device";
 import { getStorageKey, getUnreadableCopyKey, type StoredName } from "./keys";
+import type { LoadResult } from "./load";
 
 async function copyUnreadableValue(storage: KeyValueStorage, name: StoredName): Promise<void> {
   // A key that storage still refuses to return cannot be copied, and must not block saving forever.
@@ -26,7 +28,7 @@ export async function copyUnreadableValues(
 }
 
 /** Gives orphaned slots and sessions a subject to rename, so that they still count. */
-export function recreateMissingSubjects(data: AppData, now: DateTime): AppData {
+function recreateMissingSubjects(data: AppData, now: DateTime): AppData {
   const subjects: Subject[] = [...data.subjects];
   for (const id of findMissingSubjectIds(data)) {
     subjects.push({
@@ -42,4 +44,13 @@ export function recreateMissingSubjects(data: AppData, now: DateTime): AppData {
     });
   }
   return { ...data, subjects };
+}
+
+/** Valid data from what a failed load could read. */
+export function recoverReadableData({ data, unreadableNames }: LoadResult, now: DateTime): AppData {
+  const [firstSessionDate] = data.sessions.map((session) => session.date).sort();
+  const isSemesterLost = unreadableNames.includes("semester");
+  const { semester } =
+    isSemesterLost && firstSessionDate ? createInitialData(firstSessionDate) : data;
+  return recreateMissingSubjects({ ...data, semester }, now);
 }

@@ -85,3 +85,12 @@ export function getEarliestDate(first: IsoDate, ...others: (IsoDate | null)[]): 
 export function countWeeks(startDate: IsoDate, endDate: IsoDate): number {
   return Math.ceil((countDaysBetween(startDate, endDate) + 1) / 7);
 }
+
+/** A null bound is open. */
+export function clampDate(
+  date: IsoDate,
+  minDate: IsoDate | null,
+  maxDate: IsoDate | null,
+): IsoDate {
+  return getEarliestDate(getLatestDate(date, minDate), maxDate);
+}

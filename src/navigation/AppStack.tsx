@@ -4,11 +4,13 @@ import { useState, type ReactNode } from "react";
 import { createDeferredComponent } from "../components/createDeferredComponent";
 import type { Palette } from "../constants/palettes";
 import { isSetupComplete } from "../domain/semester/initialData";
+import { useServices } from "../hooks/contexts";
 import { useIsMotionReduced } from "../hooks/useMotion";
 import { usePalette } from "../hooks/usePalette";
 import { useStoreValue } from "../hooks/useStore";
 import type { StoreState } from "../state/store";
 import type { StackRoutes } from "../types/routes";
+import { getLaunchNavigationState } from "./automaticCatchUp";
 import * as screens from "./deferredScreens";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { Tabs } from "./Tabs";
@@ -35,11 +37,15 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
   const palette = usePalette();
   const isMotionReduced = useIsMotionReduced();
   const phase = useStoreValue(getPhase);
-  const [launchPhase] = useState(phase);
+  const { store } = useServices();
+  const [initialState] = useState(() =>
+    phase === "main" ? getLaunchNavigationState(store.getState()) : undefined,
+  );
   const ambiguousBaselineIds = useStoreValue((state) => state.ambiguousBaselineIds);
 
   return (
     <NavigationContainer
+      initialState={initialState}
       theme={createNavigationTheme(palette)}
       documentTitle={{ enabled: false }}
       onReady={onReady}
@@ -51,19 +57,10 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
         {phase === "recovery" && (
           <Stack.Screen name="DataRecovery" component={screens.DataRecovery} />
         )}
-        {phase === "setup" && (
-          <>
-            <Stack.Screen name="Welcome" component={screens.Welcome} />
-            <Stack.Screen name="Setup" component={screens.Setup} />
-          </>
-        )}
+        {phase === "setup" && <Stack.Screen name="Welcome" component={screens.Welcome} />}
         {phase === "main" && (
           <>
-            <Stack.Screen
-              name="Tabs"
-              component={Tabs}
-              initialParams={launchPhase === "setup" ? { screen: "Subjects" } : undefined}
-            />
+            <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Profile" component={screens.Profile} />
             <Stack.Screen
               name="CatchUp"
@@ -86,6 +83,8 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactNode {
             />
           </>
         )}
+        {/* Setup outlives its phase, to choose the screens that follow it. */}
+        <Stack.Screen name="Setup" component={screens.Setup} />
         {/* The key closes these screens when the phase changes. */}
         <Stack.Group navigationKey={phase}>
           <Stack.Screen name="ImportTimetable" component={screens.ImportTimetable} />

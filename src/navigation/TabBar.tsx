@@ -72,7 +72,7 @@ function TabLabel({ name }: { name: string }): ReactNode {
         color="primary"
         numberOfLines={1}
         ellipsizeMode="clip"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
         {name}
@@ -97,7 +97,7 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: 23,
   },
   selected: {
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderStyle: "dashed",
     borderColor: palette.primary,

@@ -1,17 +1,17 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { Activity, createContext, useContext, type ReactNode } from "react";
 import Today from "../screens/Today";
-import type { ScreenProps, TabRoutes } from "../types/routes";
+import type { TabRoutes } from "../types/routes";
+import { useCatchUpOnResume } from "./automaticCatchUp";
 import * as screens from "./deferredScreens";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { TabBar } from "./TabBar";
-import { useAutomaticCatchUp } from "./useAutomaticCatchUp";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const SelectedRouteKeyContext = createContext<string | undefined>(undefined);
 
-export function Tabs(screenProps: ScreenProps<"Tabs">): ReactNode {
-  useAutomaticCatchUp(screenProps);
+export function Tabs(): ReactNode {
+  useCatchUpOnResume();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

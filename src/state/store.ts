@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { loadStoredData, type LoadResult } from "../db/load";
+import { recoverReadableData } from "../db/recovery";
 import { createSaveQueue, type SaveData } from "../db/save";
 import { findAmbiguousBaselines } from "../domain/attendance/baseline";
 import { assertWithinCapacity } from "../domain/capacity";
@@ -8,6 +9,7 @@ import type { AppData } from "../domain/schema";
 import { createInitialData } from "../domain/semester/initialData";
 import { toDateTime, type DateTime } from "../domain/times";
 import type { Device } from "../types/device";
+import { NOTHING_HIDDEN, type Privacy } from "../utils/wrapped/privacy";
 
 export interface Notice {
   message: string;
@@ -45,6 +47,7 @@ export interface StoreState {
   ambiguousBaselineIds: string[];
   /** A code of the other kind, on its way from Import to Restore or the reverse. */
   pendingCode: string;
+  wrappedPrivacy: Privacy;
   load(): Promise<void>;
   /** The one write path. Returns false when a rule refused the change, which a notice explains. */
   commit(transform: DataTransform, options?: CommitOptions): boolean;
@@ -56,6 +59,7 @@ export interface StoreState {
   dismissUndoOffer(): void;
   dismissBaselinePrompt(): void;
   setPendingCode(code: string): void;
+  setWrappedPrivacy(privacy: Privacy): void;
   setReminderDenied(isDenied: boolean): void;
 }
 
@@ -77,6 +81,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
     undoOffer: null,
     ambiguousBaselineIds: [],
     pendingCode: "",
+    wrappedPrivacy: NOTHING_HIDDEN,
 
     async load() {
       const result = await loadStoredData(storage, get().now.date);
@@ -91,7 +96,9 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
 
     commit(transform, { undoMessage, isReplacement = false, isAutomatic = false } = {}) {
       get().refreshClock();
-      const { data: previousData, now } = get();
+      const { failedLoad, now } = get();
+      // After a failed load the store is empty, and Undo must return to what was readable.
+      const previousData = failedLoad ? recoverReadableData(failedLoad, now) : get().data;
       let data: AppData;
       try {
         data = transform(previousData, now);
@@ -101,7 +108,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
         get().showNotice(error.userMessage, "error");
         return false;
       }
-      if (data === previousData) return true;
+      if (data === get().data) return true;
 
       const undoOffer = undoMessage ? { message: undoMessage, previousData } : null;
       set({
@@ -143,6 +150,7 @@ export function createAppStore({ storage, clock }: Pick<Device, "storage" | "clo
     dismissNotice: () => set({ notice: null }),
     dismissUndoOffer: () => set({ undoOffer: null }),
     setReminderDenied: (isReminderDenied) => set({ isReminderDenied }),
+    setWrappedPrivacy: (wrappedPrivacy) => set({ wrappedPrivacy }),
     setPendingCode: (pendingCode) => set({ pendingCode }),
     dismissBaselinePrompt: () => set({ ambiguousBaselineIds: [] }),
   }));

@@ -45,11 +45,19 @@ describe("formatShortfall", () => {
 
   test("gives the best finish when too few classes remain", () => {
     expect(formatStatusLine(summary)).toBe("Attend 28 to recover");
-    expect(formatShortfall(summary, 27)).toBe("Only 27 left: best finish 84.7%");
+    expect(formatShortfall(summary, { remainingPeriods: 27, unmarkedCount: 0 })).toBe(
+      "Only 27 left: best finish 84.7%",
+    );
+  });
+
+  test("says when unmarked classes could still change the finish", () => {
+    expect(formatShortfall(summary, { remainingPeriods: 27, unmarkedCount: 5 })).toBe(
+      "Only 27 left: best finish 84.7%, not counting 5 unmarked",
+    );
   });
 
   test("is null when enough classes remain", () => {
-    expect(formatShortfall(summary, 28)).toBeNull();
+    expect(formatShortfall(summary, { remainingPeriods: 28, unmarkedCount: 0 })).toBeNull();
   });
 
   test("is null for a subject without slots", () => {

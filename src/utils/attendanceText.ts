@@ -1,3 +1,5 @@
+import { isInBaseline, mayBeInBaseline } from "../domain/attendance/baseline";
+import type { Outlook } from "../domain/attendance/outlook";
 import type { Summary } from "../domain/attendance/summary";
 import {
   addAttended,
@@ -8,7 +10,9 @@ import {
   isOnTarget,
   type Tally,
 } from "../domain/attendance/tally";
-import { formatCount } from "./plurals";
+import type { IsoDate } from "../domain/dates";
+import type { Subject } from "../domain/schema";
+import { formatCount, formatWeightedCount } from "./plurals";
 
 type StatusLineInput = Pick<Summary, "attended" | "held" | "target" | "isWeighted">;
 
@@ -37,27 +41,31 @@ export function formatStatusLine(summary: StatusLineInput, { isBrief = false } =
 }
 
 /** "Only 27 left: best finish 84.7%" when attending every remaining class misses the target. */
-export function formatShortfall(
-  summary: Summary,
-  remainingCount: number | undefined,
-): string | null {
-  if (remainingCount === undefined) return null;
-  const bestTally = addAttended(summary, remainingCount);
+export function formatShortfall(summary: Summary, outlook: Outlook | undefined): string | null {
+  if (!outlook) return null;
+  const { remainingPeriods, unmarkedCount } = outlook;
+  const bestTally = addAttended(summary, remainingPeriods);
   if (isOnTarget(bestTally, summary.target)) return null;
-  if (remainingCount === 0) return "No classes left on the timetable";
-  return `Only ${remainingCount} left: best finish ${formatShare(bestTally, summary.target)}`;
+
+  const caveat = unmarkedCount > 0 ? `, not counting ${unmarkedCount} unmarked` : "";
+  if (remainingPeriods === 0) return `No classes left${caveat}`;
+  return `Only ${remainingPeriods} left: best finish ${formatShare(bestTally, summary.target)}${caveat}`;
 }
 
 /** Null when no class remains. */
-export function formatMissBudget(
-  summary: Summary,
-  remainingCount: number | undefined,
-): string | null {
-  if (!remainingCount) return null;
-  const missCount = countMissesByEnd(summary, summary.target, remainingCount);
-  return `By the last day you can miss ${missCount} of the ${remainingCount} left.`;
+export function formatMissBudget(summary: Summary, outlook: Outlook | undefined): string | null {
+  if (!outlook?.remainingPeriods) return null;
+  const missCount = countMissesByEnd(summary, summary.target, outlook.remainingPeriods);
+  return `By the last day you can miss ${missCount} of the ${formatWeightedCount(outlook.remainingPeriods, summary.isWeighted)} left.`;
 }
 
 export function formatUnmarkedWarning(unmarkedCount: number): string {
   return `${formatCount(unmarkedCount, "unmarked class is", "unmarked classes are")} not counted yet.`;
+}
+
+/** How a mark on `date` relates to the subject's portal numbers. Null when it is simply added. */
+export function formatBaselineNote(subject: Subject, date: IsoDate): string | null {
+  if (isInBaseline(subject, date)) return "Inside the portal's numbers, so it isn't added again.";
+  if (!mayBeInBaseline(subject, date)) return null;
+  return "If your portal numbers already count this class, give them a day in Update from portal.";
 }

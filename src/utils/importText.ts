@@ -1,11 +1,19 @@
-import type { SharedSlot, SharedTimetable } from "../domain/codes/sharedTimetable";
-import { sumBy } from "../domain/collections";
+import type { SharedSlot, SharedSubject, SharedTimetable } from "../domain/codes/sharedTimetable";
+import { groupBy, removeDuplicates } from "../domain/collections";
 import type { SlotChange } from "../domain/importing/compare";
+import { listBatches } from "../domain/schedule/batches";
+import { isInBatch } from "../domain/schedule/schedule";
 import { getDurationMinutes, type ClockTime } from "../domain/times";
 import { formatWeekday } from "./dateText";
+import { formatList, joinDetails } from "./lists";
 import { formatClassCount, formatCount } from "./plurals";
 
 type FormatTime = (time: ClockTime) => string;
+
+const LOCATION_FIELDS = [
+  { key: "room", label: "Room" },
+  { key: "block", label: "Block" },
+] as const;
 
 /** "Thu 10:00". */
 export function formatSlotStart({ weekday, start }: SharedSlot, formatTime: FormatTime): string {
@@ -13,7 +21,9 @@ export function formatSlotStart({ weekday, start }: SharedSlot, formatTime: Form
 }
 
 export function formatTimetableSize({ subjects }: SharedTimetable): string {
-  const slotCount = sumBy(subjects, (subject) => subject.slots.length);
+  const slots = subjects.flatMap((subject) => subject.slots);
+  const [firstBatch = ""] = listBatches(slots);
+  const slotCount = slots.filter((slot) => isInBatch(slot, firstBatch)).length;
   return `${formatCount(subjects.length, "subject")} · ${formatClassCount(slotCount)} a week`;
 }
 
@@ -32,10 +42,12 @@ function describeWeeksChange(before: SharedSlot, after: SharedSlot): string {
     : "moves to the other alternate week";
 }
 
-/** One sentence for each thing that changes. */
-export function describeSlotChange(change: SlotChange, formatTime: FormatTime): string[] {
-  const slot = change.kind === "added" ? change.after : change.before;
-  const name = formatSlotStart(slot, formatTime) + (slot.batch && ` (${slot.batch})`);
+function formatSlotName(slot: SharedSlot, formatTime: FormatTime): string {
+  return formatSlotStart(slot, formatTime) + (slot.batch && ` (${slot.batch})`);
+}
+
+function describeScheduleChange(change: SlotChange, formatTime: FormatTime): string[] {
+  const name = formatSlotName(change.kind === "added" ? change.after : change.before, formatTime);
   if (change.kind !== "changed") return [`${name} is ${change.kind}`];
 
   const { before, after } = change;
@@ -45,16 +57,45 @@ export function describeSlotChange(change: SlotChange, formatTime: FormatTime): 
     (!isSameDay || before.start !== after.start) && `${name} moves to ${destination}`,
     getDurationMinutes(before) !== getDurationMinutes(after) &&
       `${name} now ends at ${formatTime(after.end)}`,
-    before.room !== after.room &&
-      `${name}: ${describeLocationChange("Room", before.room, after.room)}`,
-    before.block !== after.block &&
-      `${name}: ${describeLocationChange("Block", before.block, after.block)}`,
     before.weight !== after.weight &&
       `${name} now counts as ${formatCount(after.weight, "period")}`,
     before.weeks !== after.weeks && `${name} ${describeWeeksChange(before, after)}`,
     before.batch !== after.batch &&
       `${name} is now for ${after.batch ? `batch ${after.batch}` : "all batches"}`,
   ].filter((sentence) => sentence !== false);
+}
+
+function listLocationChanges(change: SlotChange): { slot: SharedSlot; sentence: string }[] {
+  if (change.kind !== "changed") return [];
+  const { before, after } = change;
+  return LOCATION_FIELDS.filter(({ key }) => before[key] !== after[key]).map(({ key, label }) => ({
+    slot: before,
+    sentence: describeLocationChange(label, before[key], after[key]),
+  }));
+}
+
+/** Changes of schedule come first. A change of room is said once, however many classes it affects. */
+export function describeSlotChanges(
+  changes: readonly SlotChange[],
+  formatTime: FormatTime,
+): string[] {
+  const locationGroups = groupBy(changes.flatMap(listLocationChanges), ({ sentence }) => sentence);
+  const locationSentences = [...locationGroups].map(([sentence, group]) => {
+    const names = group.map(({ slot }) => formatSlotName(slot, formatTime));
+    return `${sentence} for ${names.length > 2 ? formatClassCount(names.length) : formatList(names)}`;
+  });
+  return [
+    ...changes.flatMap((change) => describeScheduleChange(change, formatTime)),
+    ...locationSentences,
+  ];
+}
+
+/** "BCS501 · Mon, Tue, Sat". */
+export function formatSubjectDays({ code, slots }: SharedSubject): string {
+  return joinDetails(
+    code,
+    removeDuplicates(slots.map(({ weekday }) => formatWeekday(weekday, 3))).join(", "),
+  );
 }
 
 /** "Add 5 subjects" or "Add 2, update 1". */

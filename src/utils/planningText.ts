@@ -1,4 +1,5 @@
-import type { ExclusionReason, Prediction } from "../domain/planning/predictor";
+import { addAttended, isOnTarget } from "../domain/attendance/tally";
+import type { ExclusionReason, Prediction, SubjectPrediction } from "../domain/planning/predictor";
 import { formatList } from "./lists";
 import { formatClassCount, formatCount } from "./plurals";
 
@@ -22,6 +23,15 @@ export function formatVerdict({ subjects, missedClassCount }: Prediction): strin
   const belowCount = subjects.filter((subject) => subject.zone === "below").length;
   if (missedClassCount === 0) return "Nothing to miss";
   return belowCount === 0
-    ? "No subject ends below the line"
+    ? "You can afford it"
     : `${formatCount(belowCount, "subject ends", "subjects end")} below the line`;
+}
+
+/** Null when enough classes follow the range to recover in. */
+export function formatRecoveryLimit(prediction: SubjectPrediction): string | null {
+  const { periodsAfterRange, target } = prediction;
+  if (isOnTarget(addAttended(prediction, periodsAfterRange), target)) return null;
+  return periodsAfterRange === 0
+    ? "none left afterwards"
+    : `only ${periodsAfterRange} left afterwards`;
 }

@@ -2,7 +2,7 @@ import { LIMITS } from "../constants/limits";
 import type { CodeKind, RefusalCause } from "../domain/codes/frame";
 
 const CAUSE_TEXTS: Record<Exclude<RefusalCause, "otherKind">, string> = {
-  notFound: "No code found. A Leeway code starts with ATT1: or ATB1:.",
+  notFound: "No code found. A Leeway code starts with ATT1 or ATB1.",
   truncated: "The code is cut short. Copy it again, right to its end.",
   damaged: "The code is damaged. Ask for it to be sent again.",
   newerVersion: "The code was made by a newer version of Leeway. Update the app to open it.",

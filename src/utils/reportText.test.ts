@@ -22,3 +22,10 @@ Operating Systems
 Tracked with Leeway`,
   );
 });
+
+test("a finished semester's report gives the result instead of advice", () => {
+  const data = buildData({ subjects: [buildSubject({ baseAttended: 20, baseHeld: 30 })] });
+  expect(formatReport(data, buildNow("2027-06-10"))).toContain(
+    "20/30 · 66.7% · Finished below target",
+  );
+});

@@ -1,5 +1,6 @@
+import { computeOutlooks } from "../domain/attendance/outlook";
 import { sortWorstFirst, summarizeSemester, type Summary } from "../domain/attendance/summary";
-import { countRemainingPeriods, listUnmarked } from "../domain/attendance/unmarked";
+import { listUnmarked } from "../domain/attendance/unmarked";
 import type { AppData } from "../domain/schema";
 import type { DateTime } from "../domain/times";
 import {
@@ -16,23 +17,32 @@ function formatFigures(summary: Summary): string {
   return joinDetails(formatFraction(summary), formatShare(summary, summary.target));
 }
 
+function formatFinalStatus({ zone }: Summary): string {
+  if (zone === "empty") return "No classes";
+  return zone === "below" ? "Finished below target" : "Finished on target";
+}
+
 function joinLines(...lines: (string | false | null)[]): string {
   return lines.filter(Boolean).join("\n");
 }
 
 /** Short lines and no columns, because a chat wraps text and sets it in a proportional font. */
-export function formatReport(data: AppData, now: DateTime): string {
+export function formatReport(data: AppData, now: DateTime, { isArchived = false } = {}): string {
   const { profile, semester } = data;
   const { overall, subjects } = summarizeSemester(data);
-  const remainingCounts = countRemainingPeriods(data, now.date);
+  const outlooks = computeOutlooks(data, now.date);
+  const isFinal = isArchived || now.date > semester.endDate;
   const unmarkedCount = listUnmarked(data, now).length;
 
   const subjectParagraphs = sortWorstFirst(subjects).map((summary) =>
     joinLines(
       summary.subject.name +
         (summary.target === overall.target ? "" : ` (target ${summary.target}%)`),
-      joinDetails(formatFigures(summary), formatStatusLine(summary)),
-      formatShortfall(summary, remainingCounts.get(summary.subject.id)),
+      joinDetails(
+        formatFigures(summary),
+        isFinal ? formatFinalStatus(summary) : formatStatusLine(summary),
+      ),
+      !isFinal && formatShortfall(summary, outlooks.get(summary.subject.id)),
     ),
   );
   return [

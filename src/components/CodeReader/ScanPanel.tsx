@@ -11,18 +11,20 @@ import { Viewfinder } from "./Viewfinder";
 
 interface ScanPanelProps {
   instructions: string;
+  onStart: () => void;
   onScan: (text: string) => void;
   /** Further ways to supply a code, shown while the camera is off. */
   children: ReactNode;
 }
 
-export function ScanPanel({ instructions, onScan, children }: ScanPanelProps): ReactNode {
+export function ScanPanel({ instructions, onStart, onScan, children }: ScanPanelProps): ReactNode {
   const { scanner, systemUi } = useDevice();
   const isFocused = useIsFocused();
   const [cameraState, setCameraState] = useState<"off" | "on" | "denied" | "failed">("off");
   const lastScanRef = useRef<string | null>(null);
 
   function startScanning(): void {
+    onStart();
     lastScanRef.current = null;
     scanner.requestPermission().then(
       (permission) => setCameraState(permission === "granted" ? "on" : "denied"),

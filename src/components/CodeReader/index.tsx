@@ -95,7 +95,11 @@ export function CodeReader<Value>({
           onCropPicture={() => reportFailure(readPicture(true), "that picture")}
         />
       )}
-      <ScanPanel instructions={instructions} onScan={(text) => submitText(text, "camera")}>
+      <ScanPanel
+        onStart={() => setRefusal(null)}
+        instructions={instructions}
+        onScan={(text) => submitText(text, "camera")}
+      >
         <Button
           variant="outline"
           icon="image-outline"

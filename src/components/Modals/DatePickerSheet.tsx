@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { getEarliestDate, getLatestDate, getMonthStart, type IsoDate } from "../../domain/dates";
+import { clampDate, getMonthStart, type IsoDate } from "../../domain/dates";
 import { MonthCalendar } from "../MonthCalendar";
 import { MonthSwitcher } from "../MonthSwitcher";
 import { ChipGroup, type Choice } from "../UI/ChipGroup";
@@ -27,12 +27,11 @@ export default function DatePickerSheet({
   shortcuts = [],
   onClose,
 }: DatePickerSheetProps): ReactNode {
-  const clampDate = (date: IsoDate): IsoDate =>
-    getEarliestDate(getLatestDate(date, minDate), maxDate);
-  const [month, setMonth] = useState(getMonthStart(clampDate(value)));
+  const isAllowed = (date: IsoDate): boolean => clampDate(date, minDate, maxDate) === date;
+  const [month, setMonth] = useState(getMonthStart(clampDate(value, minDate, maxDate)));
   const availableShortcuts = shortcuts.filter(
     (shortcut, index) =>
-      clampDate(shortcut.value) === shortcut.value &&
+      isAllowed(shortcut.value) &&
       shortcuts.findIndex((other) => other.value === shortcut.value) === index,
   );
 
@@ -59,7 +58,7 @@ export default function DatePickerSheet({
         onPressDate={selectDate}
         getDayAppearance={(date) => ({
           isSelected: date === value,
-          isDisabled: clampDate(date) !== date,
+          isDisabled: !isAllowed(date),
         })}
       />
     </Sheet>

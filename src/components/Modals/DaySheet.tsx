@@ -9,6 +9,7 @@ import { findHoliday, findSwap } from "../../domain/schedule/schedule";
 import type { Session, Status } from "../../domain/schema";
 import { getSubject } from "../../domain/subjects/lookup";
 import { useActions, useAppData, useNow } from "../../hooks/useStore";
+import { createCalendarActions } from "../../state/actions/calendar";
 import { createMarkingActions } from "../../state/actions/marking";
 import { formatIsoDate, formatWeekday } from "../../utils/dateText";
 import { ClassCard } from "../ClassCard";
@@ -37,6 +38,7 @@ export function DaySheet({
 }: DaySelection & { onClose: () => void }): ReactNode {
   const data = useAppData();
   const now = useNow();
+  const { removeHoliday } = useActions(createCalendarActions);
   const [extraClass, setExtraClass] = useState<Session | "new" | null>(null);
   const [isSwapping, setIsSwapping] = useState(false);
   const title = formatIsoDate(date, "long");
@@ -53,7 +55,12 @@ export function DaySheet({
           icon="sunny"
           color="secondary"
           title={`Holiday: ${holiday.name}`}
-          message="A holiday takes no records. You can delete it in Calendar, under Holidays."
+          message="A holiday takes no records."
+        />
+        <Button
+          variant="dangerLink"
+          label="This day is not a holiday"
+          onPress={() => removeHoliday({ startDate: date, endDate: date })}
         />
       </Sheet>
     );

@@ -10,7 +10,7 @@ import { useDraft } from "../../hooks/useDraft";
 import { createMarkingActions } from "../../state/actions/marking";
 import { DateField } from "../DateField";
 import { StatusButtons } from "../StatusButtons";
-import { SubjectPicker } from "../SubjectPicker";
+import { MISSING_SUBJECT_ERROR, SubjectPicker } from "../SubjectPicker";
 import { TimeRangeFields } from "../TimeRangeFields";
 import { Button } from "../UI/Button";
 import { WeightPicker } from "../WeightPicker";
@@ -59,15 +59,12 @@ export default function ExtraClassSheet({
     <Sheet
       title={session ? "Edit extra class" : "Extra class"}
       hasEdits={hasEdits}
+      error={showsErrors && !draft.subjectId && MISSING_SUBJECT_ERROR}
       onClose={onClose}
       footer={<Button label={session ? "Save" : "Add extra class"} onPress={submitForm} />}
     >
       {subjectId === undefined && (
-        <SubjectPicker
-          value={draft.subjectId}
-          onChange={(id) => updateDraft({ subjectId: id })}
-          showsErrors={showsErrors}
-        />
+        <SubjectPicker value={draft.subjectId} onChange={(id) => updateDraft({ subjectId: id })} />
       )}
       <DateField
         label="Date"

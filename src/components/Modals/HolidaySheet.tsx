@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from "react";
-import { sortBy } from "../../domain/collections";
+import { removeDuplicates, sortBy } from "../../domain/collections";
 import type { IsoDate } from "../../domain/dates";
 import { getSessionsOn } from "../../domain/schedule/occurrences";
+import { findHoliday } from "../../domain/schedule/schedule";
 import { getSubject } from "../../domain/subjects/lookup";
 import { useAppData } from "../../hooks/useStore";
 import { useTimeFormat } from "../../hooks/useTimeFormat";
 import { formatIsoDate } from "../../utils/dateText";
-import { joinDetails } from "../../utils/lists";
+import { formatList, joinDetails } from "../../utils/lists";
 import { formatCount } from "../../utils/plurals";
 import { STATUS_APPEARANCE } from "../appearance";
+import { InlineMessage } from "../UI/InlineMessage";
 import { Column } from "../UI/Layout";
 import { Text } from "../UI/Text";
 import { Dialog } from "./Dialog";
@@ -29,6 +31,9 @@ export function HolidaySheet({ dates, onSubmit, onClose }: HolidaySheetProps): R
     dates.flatMap((date) => getSessionsOn(data, date)),
     ({ date, start }) => date + start,
   );
+  const replacedNames = removeDuplicates(
+    dates.flatMap((date) => findHoliday(data, date)?.name ?? []),
+  );
   const onlyDate = dates.length === 1 ? dates[0] : undefined;
 
   return (
@@ -40,6 +45,12 @@ export function HolidaySheet({ dates, onSubmit, onClose }: HolidaySheetProps): R
       onSubmit={sessions.length > 0 ? setPendingName : onSubmit}
       onClose={onClose}
     >
+      {replacedNames.length > 0 && (
+        <InlineMessage
+          tone="warning"
+          text={`These days include ${formatList(replacedNames)}, which will take the new name.`}
+        />
+      )}
       {pendingName !== null && (
         <Dialog
           title={`Clear ${formatCount(sessions.length, "record")}?`}

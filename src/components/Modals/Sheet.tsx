@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from "../../constants/tokens";
 import { createStyleHook } from "../../hooks/usePalette";
 import { NoticeBar } from "../NoticeBar";
 import { IconButton } from "../UI/IconButton";
+import { InlineMessage } from "../UI/InlineMessage";
 import { Column, Row } from "../UI/Layout";
 import { Text } from "../UI/Text";
 import { DiscardDialog } from "./DiscardDialog";
@@ -18,6 +19,8 @@ interface SheetProps {
   hasEdits?: boolean;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** Shown above the footer, where it is seen even if the field has scrolled out of view. */
+  error?: string | false;
   children: ReactNode;
 }
 
@@ -27,6 +30,7 @@ export function Sheet({
   onClose,
   hasEdits,
   footer,
+  error,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -36,6 +40,8 @@ export function Sheet({
 
   return (
     <ModalFrame title={title} position="bottom" onClose={requestClose}>
+      {/* Above the sheet, so that its controls do not move when a notice appears. */}
+      <NoticeBar />
       <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.md }]}>
         <Row style={styles.header}>
           <Column fill>
@@ -53,8 +59,12 @@ export function Sheet({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        <NoticeBar showsErrorsOnly />
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            {error ? <InlineMessage tone="error" text={error} /> : null}
+            {footer}
+          </View>
+        ) : null}
       </View>
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />

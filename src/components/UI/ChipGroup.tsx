@@ -48,5 +48,5 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
 });

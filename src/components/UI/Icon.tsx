@@ -16,5 +16,13 @@ interface IconProps {
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, color = "text", hexColor }: IconProps): ReactNode {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={hexColor ?? palette[color]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      style={{ minWidth: size }}
+      color={hexColor ?? palette[color]}
+    />
+  );
 }

@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { getMeridiem, parseTimeInput, type TimeInput } from "../../domain/input/time";
+import {
+  editTimeInput,
+  getMeridiem,
+  parseTimeInput,
+  type TimeInput,
+} from "../../domain/input/time";
 import { MINUTES_PER_DAY, toClockTime, toMinutes, type ClockTime } from "../../domain/times";
 import { useTimeFormat } from "../../hooks/useTimeFormat";
 import { Button } from "./Button";
@@ -35,7 +40,7 @@ export function TimeField({ label, value, onChange, error, fill }: TimeFieldProp
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
         selectTextOnFocus
-        onChangeText={(text) => onChange({ text, meridiem: null })}
+        onChangeText={(text) => onChange(editTimeInput(value, text))}
         trailing={
           time !== undefined && (
             <Button

@@ -3,10 +3,14 @@ import { View } from "react-native";
 import type { PositionedEntry } from "../../domain/schedule/weekLayout";
 import { createStyleHook } from "../../hooks/usePalette";
 import { applyOpacity } from "../../utils/colors";
-import { estimateTextWidth } from "../../utils/textWidth";
+import { fitFontSize } from "../../utils/textWidth";
 import { Text } from "../UI/Text";
 import { Touchable } from "../UI/Touchable";
 import type { GridEntry } from "./entries";
+
+export const MIN_INTERACTIVE_FONT_SIZE = 9;
+const MAX_FONT_SIZE = 11.5;
+const LINE_HEIGHT = 14.5;
 
 interface GridBlockProps extends PositionedEntry<GridEntry> {
   dayWidth: number;
@@ -39,40 +43,54 @@ export function GridBlock({
     borderColor: entry.color,
   };
 
-  function renderLine(
+  const lineCount = Math.max(1, Math.floor(frame.height / (LINE_HEIGHT * scale)));
+  const labelLineCount = lineCount > 2 ? 2 : 1;
+
+  function renderText(
     text: string,
     variant: "caption" | "captionStrong",
-    minFontSize: number,
+    maxLineCount: number,
   ): ReactNode {
-    const fittingSize = Math.min((frame.width - gap) / estimateTextWidth(text), frame.height * 0.8);
-    const fontSize = Math.max(minFontSize * scale, Math.min(11.5 * scale, fittingSize));
+    const maxFontSize = Math.min(MAX_FONT_SIZE * scale, frame.height * 0.8);
+    const maxHeight = maxLineCount > 1 ? 2 * maxFontSize : 0;
+    const fittingSize = fitFontSize(text, { width: frame.width - gap, maxFontSize, maxHeight });
+    const fontSize = Math.max(fittingSize, onPress ? MIN_INTERACTIVE_FONT_SIZE : 5 * scale);
     return (
       <Text
         variant={variant}
-        numberOfLines={1}
+        align="center"
+        numberOfLines={maxLineCount}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        style={{ fontSize, lineHeight: fontSize * 1.2 }}
       >
         {text}
       </Text>
     );
   }
 
-  if (!onPress)
-    return <View style={[styles.block, frame]}>{renderLine(entry.label, "captionStrong", 5)}</View>;
+  const content = (
+    <>
+      {renderText(entry.label, "captionStrong", labelLineCount)}
+      {entry.detail && lineCount > 1
+        ? renderText(entry.detail, "caption", lineCount - labelLineCount)
+        : null}
+    </>
+  );
+  const blockStyle = [
+    styles.block,
+    frame,
+    entry.isFaint && styles.faint,
+    entry.isHighlighted && styles.highlighted,
+  ];
+
+  if (!onPress) return <View style={blockStyle}>{content}</View>;
   return (
     <Touchable
       aria-label={entry.accessibilityLabel}
       onPress={() => onPress(entry.id)}
-      style={[
-        styles.block,
-        frame,
-        entry.isFaint ? styles.faint : styles.solid,
-        entry.isHighlighted && styles.highlighted,
-      ]}
+      style={[blockStyle, !entry.isFaint && styles.solid]}
     >
-      {renderLine(entry.label, "captionStrong", 9)}
-      {entry.detail ? renderLine(entry.detail, "caption", 9) : null}
+      {content}
     </Touchable>
   );
 }

@@ -9,13 +9,13 @@ import { createStyleHook } from "../../hooks/usePalette";
 import { useTimeFormat } from "../../hooks/useTimeFormat";
 import { formatWeekday } from "../../utils/dateText";
 import { estimateTextWidth } from "../../utils/textWidth";
+import { InlineMessage } from "../UI/InlineMessage";
 import { Text } from "../UI/Text";
 import { Touchable } from "../UI/Touchable";
 import type { GridEntry } from "./entries";
-import { GridBlock } from "./GridBlock";
+import { GridBlock, MIN_INTERACTIVE_FONT_SIZE } from "./GridBlock";
 
 const GUTTER_WIDTH = 20;
-const MIN_LABEL_FONT_SIZE = 9;
 
 interface GridInteraction {
   todayWeekday: Weekday;
@@ -50,10 +50,10 @@ export function WeekGrid({
 
   const fittedLaneWidth = (width - GUTTER_WIDTH * scale) / sumBy(days, (day) => day.laneCount);
   const labelWidths = entries.map(
-    (entry) => estimateTextWidth(entry.label) * MIN_LABEL_FONT_SIZE + 4,
+    (entry) => estimateTextWidth(entry.label) * MIN_INTERACTIVE_FONT_SIZE + 4,
   );
   const laneWidth = interaction
-    ? Math.max(fittedLaneWidth, MIN_TOUCH_SIZE, ...labelWidths)
+    ? Math.max(fittedLaneWidth, MIN_TOUCH_SIZE + 2, ...labelWidths)
     : fittedLaneWidth;
 
   const columns = days.map(({ weekday, laneCount, entries: positionedEntries }) => (
@@ -95,29 +95,39 @@ export function WeekGrid({
     </View>
   ));
 
+  const isScrollable = laneWidth > fittedLaneWidth;
   return (
-    <View style={[styles.grid, { width }]}>
-      <View aria-hidden style={{ width: GUTTER_WIDTH * scale, paddingTop: headerHeight }}>
-        {rowStarts.map((start) => (
-          <Text
-            key={start}
-            color="muted"
-            align="center"
-            allowFontScaling={false}
-            style={[font, { height: rowHeight }]}
-          >
-            {Number.parseInt(timeFormat.toInput(start).text, 10)}
-          </Text>
-        ))}
-      </View>
-      {laneWidth > fittedLaneWidth ? (
-        <ScrollView horizontal persistentScrollbar>
-          {columns}
-        </ScrollView>
-      ) : (
-        columns
+    <>
+      {isScrollable && (
+        <InlineMessage
+          isCentered
+          icon="swap-horizontal"
+          text="Scroll sideways for the whole week"
+        />
       )}
-    </View>
+      <View style={[styles.grid, { width }]}>
+        <View aria-hidden style={{ width: GUTTER_WIDTH * scale, paddingTop: headerHeight }}>
+          {rowStarts.map((start) => (
+            <Text
+              key={start}
+              color="muted"
+              align="center"
+              allowFontScaling={false}
+              style={[font, { height: rowHeight }]}
+            >
+              {Number.parseInt(timeFormat.toInput(start).text, 10)}
+            </Text>
+          ))}
+        </View>
+        {isScrollable ? (
+          <ScrollView horizontal persistentScrollbar>
+            {columns}
+          </ScrollView>
+        ) : (
+          columns
+        )}
+      </View>
+    </>
   );
 }
 

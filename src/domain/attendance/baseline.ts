@@ -1,8 +1,9 @@
 import { updateById } from "../collections";
-import { shiftDate, type IsoDate } from "../dates";
+import { shiftDate, toIsoDate, type IsoDate } from "../dates";
 import { hasEnded, listOccurrences, sumWeightsBySubject } from "../schedule/occurrences";
-import type { AppData, Subject } from "../schema";
+import type { AppData, Session, Subject } from "../schema";
 import type { DateTime } from "../times";
+import { tallySessions } from "./tally";
 
 /** The college portal's numbers for one subject. */
 export type Baseline = Pick<Subject, "baseAttended" | "baseHeld" | "baseAsOf">;
@@ -10,6 +11,23 @@ export type Baseline = Pick<Subject, "baseAttended" | "baseHeld" | "baseAsOf">;
 /** True when the portal's numbers already count the subject's classes on `date`. */
 export function isInBaseline({ baseAsOf }: Baseline, date: IsoDate): boolean {
   return baseAsOf !== null && date <= baseAsOf;
+}
+
+/** True when an undated baseline was entered after `date`, and so probably counts its classes. */
+export function mayBeInBaseline(
+  { baseHeld, baseAsOf, createdAt }: Subject,
+  date: IsoDate,
+): boolean {
+  return baseHeld > 0 && baseAsOf === null && date < toIsoDate(new Date(createdAt));
+}
+
+/** True when the subject's baseline counts classes that have no session. */
+export function hasUnrecordedClasses(subject: Subject, sessions: readonly Session[]): boolean {
+  if (subject.baseHeld === 0) return false;
+  const covered = sessions.filter(
+    ({ subjectId, date }) => subjectId === subject.id && isInBaseline(subject, date),
+  );
+  return tallySessions(covered).held < subject.baseHeld;
 }
 
 export interface BaselineUpdate {

@@ -1,10 +1,5 @@
 import { getEarliestDate, getLatestDate, type IsoDate } from "../dates";
-import {
-  hasEnded,
-  listOccurrences,
-  sumWeightsBySubject,
-  type Occurrence,
-} from "../schedule/occurrences";
+import { hasEnded, listOccurrences, type Occurrence } from "../schedule/occurrences";
 import type { AppData } from "../schema";
 import { getSubject } from "../subjects/lookup";
 import type { DateTime } from "../times";
@@ -26,11 +21,4 @@ export function listUnmarked(
   const startDate = getLatestDate(data.semester.startDate, sinceDate);
   const endDate = getEarliestDate(data.semester.endDate, now.date);
   return listUncounted(data, startDate, endDate).filter((occurrence) => hasEnded(occurrence, now));
-}
-
-/** Unmarked periods from `today` to the semester's end, by subject id. */
-export function countRemainingPeriods(data: AppData, today: IsoDate): Map<string, number> {
-  const counts = sumWeightsBySubject(listUncounted(data, today, data.semester.endDate));
-  // A subject without slots gets no entry: its remaining classes are unknown, not 0.
-  return new Map(data.slots.map(({ subjectId }) => [subjectId, counts.get(subjectId) ?? 0]));
 }

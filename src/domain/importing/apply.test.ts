@@ -85,6 +85,12 @@ describe("with a subject of the same name", () => {
     expect(getOccurrencesOn(imported, "2027-01-28")).toMatchObject([{ start: "11:00" }]);
   });
 
+  test("a class moved to a time that has passed today is not expected today", () => {
+    const evening = buildNow("2027-01-21", "20:00");
+    const imported = applyImport(data, timetable, createImportOptions(data, evening.date), evening);
+    expect(getOccurrencesOn(imported, evening.date)).toMatchObject([{ start: "09:00" }]);
+  });
+
   test("Skip leaves the subject alone", () => {
     expect(importInto(data, timetable, { excludedNames: ["operating systems"] })).toBe(data);
   });
@@ -105,8 +111,8 @@ describe("with subjects that are not in the code", () => {
   });
 
   test("Merge reports the clash with a kept class", () => {
-    expect(listClashes(data, timetable, createImportOptions(data, now.date))).toMatchObject([
-      { subjectName: "Ethics", keptSubjectName: "Operating Systems" },
+    expect(listClashes(data, importInto(data, timetable))).toMatchObject([
+      { subjectName: "Ethics", otherSubjectName: "Operating Systems" },
     ]);
   });
 

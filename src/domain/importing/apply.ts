@@ -1,9 +1,10 @@
 import type { SharedSubject, SharedTimetable } from "../codes/sharedTimetable";
 import { getLatestDate, type IsoDate } from "../dates";
+import { attachMatchingSessions } from "../schedule/attachSessions";
 import { setStudentBatch } from "../schedule/batches";
 import { listOpenSlots } from "../schedule/slotDrafts";
 import { addSlot, endSlot, patchSlot } from "../schedule/slotEdits";
-import { getEffectiveDate } from "../schedule/slotHistory";
+import { getEffectiveDate, skipEndedToday } from "../schedule/slotHistory";
 import type { AppData } from "../schema";
 import { isSetupComplete } from "../semester/initialData";
 import { setSemesterDates, updateSemester } from "../semester/settings";
@@ -56,25 +57,32 @@ function importSlotChanges(
   subjectId: string,
   changes: readonly SlotChange[],
   startDate: IsoDate,
-  today: IsoDate,
+  now: DateTime,
 ): AppData {
   const replacedSlots = changes.flatMap((change) =>
     change.kind === "added" ? [] : [change.before],
   );
 
   return changes.reduce((updated, change) => {
-    if (change.kind === "removed") return endSlot(updated, change.before, startDate);
+    if (change.kind === "removed") {
+      return endSlot(updated, change.before, skipEndedToday(startDate, [change.before], now));
+    }
     if (change.kind === "added") {
       // An added slot can be the other half of a class that was split, so it waits for those too.
-      const from = getEffectiveDate(data, replacedSlots, startDate);
-      return addSlot(updated, subjectId, { ...change.after, from }, today);
+      const from = skipEndedToday(
+        getEffectiveDate(data, replacedSlots, startDate),
+        [change.after],
+        now,
+      );
+      return addSlot(updated, subjectId, { ...change.after, from }, now.date);
     }
 
     const { before, after } = change;
-    if (haveSameSchedule(before, after) && startDate <= today)
+    if (haveSameSchedule(before, after) && startDate <= now.date)
       return patchSlot(updated, before.id, after);
-    const from = getEffectiveDate(data, [before], getLatestDate(startDate, before.from));
-    return addSlot(endSlot(updated, before, from), subjectId, { ...after, from }, today);
+    const effectiveDate = getEffectiveDate(data, [before], getLatestDate(startDate, before.from));
+    const from = skipEndedToday(effectiveDate, [before, after], now);
+    return addSlot(endSlot(updated, before, from), subjectId, { ...after, from }, now.date);
   }, data);
 }
 
@@ -103,7 +111,7 @@ function importDates(
   return data;
 }
 
-/** Never changes a session or a baseline. Returns `data` itself when there is nothing to change. */
+/** Never changes an attended or held count. Returns `data` itself when there is nothing to change. */
 export function applyImport(
   data: AppData,
   timetable: SharedTimetable,
@@ -118,19 +126,13 @@ export function applyImport(
     updated =
       comparison.kind === "new"
         ? importNewSubject(updated, comparison.shared, startDate, now)
-        : importSlotChanges(
-            updated,
-            comparison.subject.id,
-            comparison.changes,
-            startDate,
-            now.date,
-          );
+        : importSlotChanges(updated, comparison.subject.id, comparison.changes, startDate, now);
   }
   if (options.mode === "replace") {
     for (const removal of listRemovals(data, timetable))
       updated = applyRemoval(updated, removal, startDate);
   }
-  updated = setStudentBatch(updated, options.batch, startDate);
+  updated = attachMatchingSessions(data, setStudentBatch(updated, options.batch, startDate));
 
   const adoptsTitle =
     updated !== data &&

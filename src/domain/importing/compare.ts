@@ -10,7 +10,7 @@ export type SlotChange =
   | { kind: "changed"; before: Slot; after: SharedSlot };
 
 export type SubjectComparison =
-  | { kind: "new"; shared: SharedSubject }
+  | { kind: "new"; shared: SharedSubject; probableDuplicate: Subject | undefined }
   | { kind: "changed" | "same"; shared: SharedSubject; subject: Subject; changes: SlotChange[] };
 
 type SlotKeys = readonly (keyof SharedSlot)[];
@@ -58,11 +58,21 @@ function diffSlots(ownSlots: readonly Slot[], sharedSlots: readonly SharedSlot[]
   return changes;
 }
 
+/** An own subject with the same code and the same classes, under another spelling of the name. */
+function findProbableDuplicate(data: AppData, shared: SharedSubject): Subject | undefined {
+  if (shared.code === "" || shared.slots.length === 0) return undefined;
+  return data.subjects.find(
+    ({ id, code }) =>
+      code === shared.code && diffSlots(listOpenSlots(data, id), shared.slots).length === 0,
+  );
+}
+
 /** One comparison for each subject in the code, in the code's order. */
 export function compareTimetable(data: AppData, timetable: SharedTimetable): SubjectComparison[] {
   return timetable.subjects.map((shared) => {
     const subject = findSubjectByName(data.subjects, shared.name);
-    if (!subject) return { kind: "new", shared };
+    if (!subject)
+      return { kind: "new", shared, probableDuplicate: findProbableDuplicate(data, shared) };
     const changes = diffSlots(listOpenSlots(data, subject.id), shared.slots);
     return { kind: changes.length > 0 ? "changed" : "same", shared, subject, changes };
   });

@@ -17,19 +17,31 @@ export interface ParsedSlotInput {
   errors: Partial<Record<"weekdays" | "room" | "block" | "batch", string>>;
 }
 
-/** Labels are compared exactly, so "b2" and "B2" are both stored as "B2". */
+/** Labels are compared exactly, so "b 2" and "B2" are both stored as "B2". */
 export function parseBatch(text: string): ParseResult<string> {
-  return parseText(BatchSchema, text.toUpperCase());
+  return parseText(BatchSchema, text.replace(/\s/g, "").toUpperCase());
 }
 
-/** The form for a new class. Its room and block carry over from the subject's previous class. */
+/** The room and block that a new class takes from the subject's previous one. */
+export function getCarriedLocation(
+  previousSlot: SlotFields | undefined,
+): Pick<SlotFields, "room" | "block"> {
+  return { room: previousSlot?.room ?? "", block: previousSlot?.block ?? "" };
+}
+
 export function createSlotInput(
   timing: Pick<SlotInput, "weekdays" | "times">,
   previousSlot: SlotFields | undefined,
   today: IsoDate,
 ): SlotInput {
-  const { room = "", block = "" } = previousSlot ?? {};
-  return { ...timing, room, block, weight: 1, weeks: "all", batch: "", from: today };
+  return {
+    ...timing,
+    ...getCarriedLocation(previousSlot),
+    weight: 1,
+    weeks: "all",
+    batch: "",
+    from: today,
+  };
 }
 
 export function parseSlotInput({

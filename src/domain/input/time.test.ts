@@ -1,6 +1,12 @@
 import * as fc from "fast-check";
 import { toClockTime } from "../times";
-import { parseTimeInput, parseTimeRangeInput, toTimeInput } from "./time";
+import {
+  editTimeInput,
+  parseTimeInput,
+  parseTimeRangeInput,
+  resolveEndMeridiem,
+  toTimeInput,
+} from "./time";
 
 function parseTimeText(text: string) {
   return parseTimeInput({ text, meridiem: null });
@@ -63,4 +69,21 @@ test("any text gives a valid time or an error message", () => {
 test.each(["10:00", "09:59"])("an end of %s is rejected for a start of 10:00", (end) => {
   const input = { start: toTimeInput("10:00", true), end: toTimeInput(end, true) };
   expect(parseTimeRangeInput(input).end.error).toBe("The end must be after the start.");
+});
+
+test.each([
+  ["5", "6", "18:00"],
+  ["9", "10", "10:00"],
+  ["10", "9", "09:00"],
+])("after a start of %s, an end of %s reads as %s", (start, end, expected) => {
+  const input = { start: { text: start, meridiem: null }, end: { text: end, meridiem: null } };
+  expect(parseTimeInput(resolveEndMeridiem(input)).value).toBe(expected);
+});
+
+test("editing the minutes of 8:00 PM keeps it in the evening", () => {
+  const edited = ["8:0", "8:", "8:3", "8:30"].reduce(
+    (input, text) => editTimeInput(input, text),
+    toTimeInput("20:00", false),
+  );
+  expect(parseTimeInput(edited).value).toBe("20:30");
 });

@@ -67,3 +67,21 @@ export function parseTimeRangeInput(
   }
   return { start, end };
 }
+
+const MAX_INFERRED_DURATION_MINUTES = 6 * 60;
+
+/** Reads an unmarked end as PM where that gives a plausible class: "5" to "6" ends at 18:00. */
+export function resolveEndMeridiem(input: TimeRangeInput): TimeInput {
+  const afternoonEnd: TimeInput = { text: input.end.text, meridiem: "PM" };
+  const { start, end } = parseTimeRangeInput({ start: input.start, end: afternoonEnd });
+  if (input.end.meridiem !== null || !start.isValid || !end.isValid) return input.end;
+  return toMinutes(end.value) - toMinutes(start.value) <= MAX_INFERRED_DURATION_MINUTES
+    ? afternoonEnd
+    : input.end;
+}
+
+/** The input after typing. Its AM or PM is kept while only the minutes are being edited. */
+export function editTimeInput(previous: TimeInput, text: string): TimeInput {
+  const hourPrefix = /^\d+:/.exec(previous.text)?.[0];
+  return { text, meridiem: hourPrefix && text.startsWith(hourPrefix) ? previous.meridiem : null };
+}

@@ -1,4 +1,4 @@
-import { buildData, buildSession, buildSlot, buildSubject } from "../../../test/builders";
+import { buildData, buildNow, buildSession, buildSlot, buildSubject } from "../../../test/builders";
 import { getDisplayPermille } from "../attendance/tally";
 import { predictAbsence } from "./predictor";
 
@@ -10,7 +10,7 @@ function predictRange([baseAttended, baseHeld], startDate, endDate, overrides = 
     slots: TWO_SLOTS,
     ...overrides,
   });
-  return predictAbsence(data, { startDate, endDate }, "2027-01-03");
+  return predictAbsence(data, { startDate, endDate }, buildNow("2027-01-03"));
 }
 
 test("31/41 with 2 classes missed is 31/43 and below the target", () => {
@@ -53,4 +53,15 @@ test.each([
     missedClassCount: 1,
     exclusionCounts: new Map([[reason, 1]]),
   });
+});
+
+test("a subject without a class in the range is not blamed on it", () => {
+  expect(predictRange([20, 30], "2027-01-05", "2027-01-05")).toMatchObject({
+    subjects: [],
+    unaffectedSubjects: [{ held: 30 }],
+  });
+});
+
+test("a range in the last week leaves no periods to recover in", () => {
+  expect(predictRange([31, 41], "2027-04-26", "2027-04-30").subjects[0].periodsAfterRange).toBe(0);
 });

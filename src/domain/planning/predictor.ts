@@ -6,14 +6,15 @@ import {
   type SubjectSummary,
 } from "../attendance/summary";
 import { addAttended, addMissed } from "../attendance/tally";
-import { countRemainingPeriods, listUncounted } from "../attendance/unmarked";
+import { listUncounted } from "../attendance/unmarked";
 import { listDates, shiftDate, type DateRange, type IsoDate } from "../dates";
-import { getSessionsOn, sumWeightsBySubject } from "../schedule/occurrences";
+import { getSessionsOn, hasEnded, sumWeightsBySubject } from "../schedule/occurrences";
 import { findHoliday, getScheduledSlots } from "../schedule/schedule";
 import { getMinimumFrom } from "../schedule/slotHistory";
 import type { AppData, Slot } from "../schema";
 import { updateSemester } from "../semester/settings";
 import { getSubject } from "../subjects/lookup";
+import type { DateTime } from "../times";
 
 export type ExclusionReason =
   "afterSemester" | "beforeSemester" | "holiday" | "marked" | "inBaseline" | "beforeSlot";
@@ -24,13 +25,13 @@ export interface SubjectPrediction extends SubjectSummary {
   missedPeriods: number;
   /** The prediction with every class before the range attended. Null when there is no such class. */
   withPerfectLeadUp: SubjectSummary | null;
-  /** Periods outside the range that can still be attended. */
-  remainingPeriods: number | undefined;
+  periodsAfterRange: number;
 }
 
 export interface Prediction {
-  /** The worst first. */
+  /** The subjects with a class in the range, the worst first. */
   subjects: SubjectPrediction[];
+  unaffectedSubjects: SubjectSummary[];
   missedClassCount: number;
   exclusionCounts: Map<ExclusionReason, number>;
 }
@@ -59,19 +60,23 @@ function countExclusions(data: AppData, range: DateRange): Map<ExclusionReason, 
   return counts;
 }
 
-/** `range` must not start before `today`. */
-export function predictAbsence(data: AppData, range: DateRange, today: IsoDate): Prediction {
-  const missedClasses = listUncounted(data, range.startDate, range.endDate);
+/** `range` must not start before today. */
+export function predictAbsence(data: AppData, range: DateRange, now: DateTime): Prediction {
+  const upcoming = listUncounted(data, now.date, data.semester.endDate);
+  const missedClasses = upcoming.filter(
+    ({ date }) => range.startDate <= date && date <= range.endDate,
+  );
   const missedBySubject = sumWeightsBySubject(missedClasses);
   const leadUpBySubject = sumWeightsBySubject(
-    listUncounted(data, today, shiftDate(range.startDate, -1)),
+    upcoming.filter(
+      (occurrence) => occurrence.date < range.startDate && !hasEnded(occurrence, now),
+    ),
   );
-  const remainingBySubject = countRemainingPeriods(data, today);
+  const laterBySubject = sumWeightsBySubject(upcoming.filter(({ date }) => date > range.endDate));
 
-  const subjects = summarizeSemester(data).subjects.map((current): SubjectPrediction => {
+  const predictions = summarizeSemester(data).subjects.map((current): SubjectPrediction => {
     const missedPeriods = missedBySubject.get(current.subject.id) ?? 0;
     const leadUpPeriods = leadUpBySubject.get(current.subject.id);
-    const remaining = remainingBySubject.get(current.subject.id);
     const predicted = addMissed(current, missedPeriods);
     return {
       ...projectSummary(current, predicted),
@@ -80,11 +85,12 @@ export function predictAbsence(data: AppData, range: DateRange, today: IsoDate):
       withPerfectLeadUp: leadUpPeriods
         ? projectSummary(current, addAttended(predicted, leadUpPeriods))
         : null,
-      remainingPeriods: remaining === undefined ? undefined : remaining - missedPeriods,
+      periodsAfterRange: laterBySubject.get(current.subject.id) ?? 0,
     };
   });
   return {
-    subjects: sortWorstFirst(subjects),
+    subjects: sortWorstFirst(predictions.filter(({ missedPeriods }) => missedPeriods > 0)),
+    unaffectedSubjects: predictions.filter(({ missedPeriods }) => missedPeriods === 0),
     missedClassCount: missedClasses.length,
     exclusionCounts: countExclusions(data, range),
   };

@@ -5,7 +5,7 @@ import { findSubjectSummary } from "../attendance/summary";
 import { getDisplayPermille } from "../attendance/tally";
 import { triageClasses } from "./triage";
 
-const now = buildNow("2027-01-04");
+const now = buildNow("2027-01-04", "08:00");
 
 /** Each subject is [id, attended, held, the weights of its classes today]. */
 function buildDay(subjects) {
@@ -20,7 +20,7 @@ function buildDay(subjects) {
 }
 
 function listVerdicts(subjects, protectedCount) {
-  return triageClasses(buildDay(subjects), now.date, protectedCount).map(
+  return triageClasses(buildDay(subjects), now, protectedCount).map(
     ({ occurrence, verdict }) => `${occurrence.subjectId} ${verdict}`,
   );
 }
@@ -63,7 +63,7 @@ test("a tie in margin goes to the smaller safe-miss count", () => {
 });
 
 test("at 19/24, two periods are 76.0% each but 73.1% together, so neither is safe", () => {
-  const entries = triageClasses(buildDay([["X", 19, 24, [1, 1]]]), now.date, 0);
+  const entries = triageClasses(buildDay([["X", 19, 24, [1, 1]]]), now, 0);
   expect(
     entries.map(({ ifMissed, endOfDay, verdict }) => [
       getDisplayPermille(ifMissed),
@@ -92,7 +92,7 @@ test("following the advice leaves a subject on target exactly when its skips wer
     );
   fc.assert(
     fc.property(subjects.map(buildDay), fc.nat(6), (data, protectedCount) => {
-      const entries = triageClasses(data, now.date, protectedCount);
+      const entries = triageClasses(data, now, protectedCount);
       const marked = entries.reduce(
         (current, { occurrence, verdict }) =>
           markOccurrences(current, [occurrence], verdict === "protect" ? "present" : "absent", now),
@@ -106,4 +106,19 @@ test("following the advice leaves a subject on target exactly when its skips wer
     }),
     { numRuns: 500 },
   );
+});
+
+describe("with an unmarked morning class that is over", () => {
+  const data = buildData({
+    subjects: [buildSubject({ baseAttended: 19, baseHeld: 24 })],
+    slots: [buildSlot(), buildSlot({ id: "late", start: "14:00", end: "14:50" })],
+  });
+
+  test("the class that can still be attended is protected", () => {
+    expect(triageClasses(data, buildNow(now.date, "13:00"), 1)[0].occurrence.start).toBe("14:00");
+  });
+
+  test("no skip is called safe on the strength of a class that is over", () => {
+    expect(triageClasses(data, buildNow(now.date, "15:00"), 1)[1].verdict).toBe("belowTarget");
+  });
 });

@@ -7,22 +7,23 @@ import {
 import { addMissed, addTallies, countSafeMisses } from "../attendance/tally";
 import { listUncounted } from "../attendance/unmarked";
 import { sumBy } from "../collections";
-import type { IsoDate } from "../dates";
-import type { Occurrence } from "../schedule/occurrences";
+import { hasEnded, type Occurrence } from "../schedule/occurrences";
 import type { AppData } from "../schema";
+import type { DateTime } from "../times";
 
 export type TriageVerdict = "protect" | "safeToSkip" | "belowTarget";
 
 interface Candidate {
   occurrence: Occurrence;
   current: SubjectSummary;
+  isOver: boolean;
 }
 
 export interface TriageEntry extends Candidate {
   verdict: TriageVerdict;
   /** The subject with only this class missed. */
   ifMissed: SubjectSummary;
-  /** The subject with its protected classes attended and its others missed. */
+  /** The subject with its protected classes still to come attended, and all its others missed. */
   endOfDay: SubjectSummary;
 }
 
@@ -65,31 +66,32 @@ function breakTie(left: Candidate, right: Candidate): number {
   return (
     countSafeMisses(left.current, left.current.target) -
       countSafeMisses(right.current, right.current.target) ||
+    Number(left.isOver) - Number(right.isOver) ||
     right.occurrence.weight - left.occurrence.weight
   );
 }
 
 /** Today's unmarked classes, the most important first. The first `protectedCount` are to attend. */
-export function triageClasses(
-  data: AppData,
-  today: IsoDate,
-  protectedCount: number,
-): TriageEntry[] {
+export function triageClasses(data: AppData, now: DateTime, protectedCount: number): TriageEntry[] {
   const { subjects } = summarizeSemester(data);
-  const candidates = listUncounted(data, today, today).flatMap((occurrence) =>
+  const candidates = listUncounted(data, now.date, now.date).flatMap((occurrence) =>
     subjects
       .filter(({ subject }) => subject.id === occurrence.subjectId)
-      .map((current) => ({ occurrence, current })),
+      .map((current) => ({ occurrence, current, isOver: hasEnded(occurrence, now) })),
   );
   const ranked = rankCandidates(candidates);
 
-  return ranked.map(({ occurrence, current }, index) => {
-    const endOfDay = projectDay(current, ranked, ranked.slice(0, protectedCount));
+  // A class that is over and unmarked may have been missed, so no skip may rely on it.
+  const attended = ranked.slice(0, protectedCount).filter(({ isOver }) => !isOver);
+
+  return ranked.map(({ occurrence, current, isOver }, index) => {
+    const endOfDay = projectDay(current, ranked, attended);
     const skipVerdict = endOfDay.zone === "below" ? "belowTarget" : "safeToSkip";
     const ifMissed = projectSummary(current, addMissed(current, occurrence.weight));
     return {
       occurrence,
       current,
+      isOver,
       ifMissed,
       endOfDay,
       verdict: index < protectedCount ? "protect" : skipVerdict,

@@ -1,7 +1,10 @@
 import { removeDuplicates } from "../collections";
-import { getLatestDate, type IsoDate } from "../dates";
+import { getEarliestDate, getLatestDate, shiftDate, type IsoDate } from "../dates";
 import type { AppData, Slot } from "../schema";
-import { getEffectiveDate, getLastSessionDate } from "./slotHistory";
+import { updateSemester } from "../semester/settings";
+import { isOpenSlot } from "./schedule";
+import { addSlot, patchSlot } from "./slotEdits";
+import { getEffectiveDate, getLastSessionDate, hasSlotHistory } from "./slotHistory";
 
 export function listBatches(slots: readonly Pick<Slot, "batch">[]): string[] {
   return removeDuplicates(slots.map((slot) => slot.batch))
@@ -9,20 +12,32 @@ export function listBatches(slots: readonly Pick<Slot, "batch">[]): string[] {
     .sort();
 }
 
-/**
- * Moves the student to `batch`. In a subject with sessions from any batch, the new batch's slots
- * start today or after the last such session, so that no past week gains a second lab.
- */
-export function setStudentBatch(data: AppData, batch: string, today: IsoDate): AppData {
-  if (batch === data.semester.batch) return data;
-
-  const slots = data.slots.map((slot) => {
-    if (slot.batch === "" || slot.batch !== batch) return slot;
-    const batchSlots = data.slots.filter(
-      (other) => other.subjectId === slot.subjectId && other.batch !== "",
-    );
-    if (getLastSessionDate(data, batchSlots) === null) return slot;
-    return { ...slot, from: getLatestDate(getEffectiveDate(data, batchSlots, today), slot.from) };
+/** Splits a slot of the batch being left. Its part before `date` loses the label, and so still runs. */
+function splitAtBatchChange(data: AppData, slot: Slot, date: IsoDate): AppData {
+  if (!hasSlotHistory(data, slot, date)) return data;
+  const ended = patchSlot(data, slot.id, {
+    batch: "",
+    until: getEarliestDate(shiftDate(date, -1), slot.until),
   });
-  return { ...data, slots, semester: { ...data.semester, batch } };
+  return isOpenSlot(slot) ? addSlot(ended, slot.subjectId, { ...slot, from: date }, date) : ended;
+}
+
+/**
+ * Moves the student to `batch` from `startDate`, or after a subject's last lab if that is later.
+ * Before any lab is marked it is a correction, and applies to the past as well.
+ */
+export function setStudentBatch(data: AppData, batch: string, startDate: IsoDate): AppData {
+  if (batch === data.semester.batch) return data;
+  const labelledSlots = data.slots.filter((slot) => slot.batch !== "");
+  if (getLastSessionDate(data, labelledSlots) === null) return updateSemester(data, { batch });
+
+  let updated = data;
+  for (const slot of labelledSlots) {
+    const subjectSlots = labelledSlots.filter(({ subjectId }) => subjectId === slot.subjectId);
+    const date = getEffectiveDate(data, subjectSlots, startDate);
+    if (slot.batch === batch)
+      updated = patchSlot(updated, slot.id, { from: getLatestDate(date, slot.from) });
+    if (slot.batch === data.semester.batch) updated = splitAtBatchChange(updated, slot, date);
+  }
+  return updateSemester(updated, { batch });
 }

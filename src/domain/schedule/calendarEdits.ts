@@ -2,6 +2,8 @@ import { removeDuplicates, sortBy } from "../collections";
 import { getWeekday, type IsoDate } from "../dates";
 import { createIdGenerator } from "../ids";
 import type { AppData, Swap } from "../schema";
+import { rewindCatchUp } from "../semester/settings";
+import { attachMatchingSessions } from "./attachSessions";
 
 /** Names `dates` as holidays, renaming any that already are, and deletes their sessions. */
 export function setHolidays(data: AppData, dates: readonly IsoDate[], name: string): AppData {
@@ -24,5 +26,6 @@ export function deleteHolidays(data: AppData, dates: readonly IsoDate[]): AppDat
 export function setSwap(data: AppData, { date, weekday }: Swap): AppData {
   const otherSwaps = data.swaps.filter((swap) => swap.date !== date);
   const swaps = weekday === getWeekday(date) ? otherSwaps : [...otherSwaps, { date, weekday }];
-  return { ...data, swaps: sortBy(swaps, (swap) => swap.date) };
+  const updated = { ...data, swaps: sortBy(swaps, (swap) => swap.date) };
+  return rewindCatchUp(attachMatchingSessions(data, updated), date);
 }

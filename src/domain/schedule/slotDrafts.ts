@@ -1,6 +1,7 @@
 import type { AppData, Slot } from "../schema";
 import { getSubject } from "../subjects/lookup";
 import type { DateTime } from "../times";
+import { attachMatchingSessions } from "./attachSessions";
 import { setStudentBatch } from "./batches";
 import { isOpenSlot } from "./schedule";
 import {
@@ -44,7 +45,7 @@ export function applySlotChanges(
       ? editSlot(updated, draft.savedSlot, draft, draft.scope ?? "future", now)
       : addSlot(updated, subjectId, draft, now.date);
   }
-  return setStudentBatch(updated, changes.studentBatch, now.date);
+  return attachMatchingSessions(data, setStudentBatch(updated, changes.studentBatch, now.date));
 }
 
 export interface NamedSlot extends SlotFields {

@@ -36,6 +36,12 @@ describe("editSlot", () => {
     expect(getOccurrencesOn(edited, monday.date)).toMatchObject([{ start: "09:00" }]);
   });
 
+  test("moving a class to a time that has passed today adds nothing to catch up", () => {
+    const tuesdayEvening = buildNow("2027-01-19", "18:00");
+    const edited = editSlot(data, slot, { ...slot, weekday: 2 }, "future", tuesdayEvening);
+    expect(listUnmarked(edited, tuesdayEvening)).toEqual([]);
+  });
+
   test("a correction updates the slot's sessions", () => {
     expect(getFractions(editSlot(data, slot, { ...slot, weight: 2 }, "always", now))).toEqual([
       "6/6",
@@ -76,6 +82,11 @@ describe("deleteSlot", () => {
 
   test("schedules no further class", () => {
     expect(getOccurrencesOn(deleted, "2027-01-25")).toEqual([]);
+  });
+
+  test("also stops the earlier version of a class whose change has not begun", () => {
+    const edited = editSlot(data, slot, { ...slot, weekday: 2, from: "2027-02-01" }, "future", now);
+    expect(getOccurrencesOn(deleteSlot(edited, edited.slots[1]), "2027-01-25")).toEqual([]);
   });
 
   test("adding the class again from the semester's start repeats no marked class", () => {

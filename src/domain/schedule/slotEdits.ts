@@ -9,6 +9,8 @@ import {
   getLastSessionDate,
   getMinimumFrom,
   hasSlotHistory,
+  listPredecessors,
+  skipEndedToday,
 } from "./slotHistory";
 
 export type SlotFields = Omit<Slot, "id" | "subjectId" | "until">;
@@ -70,7 +72,12 @@ export function endSlot(data: AppData, slot: Slot, requestedDate: IsoDate): AppD
 /** Takes the slot off the timetable. Its sessions stay, and it expects no class after the last. */
 export function deleteSlot(data: AppData, slot: Slot): AppData {
   const until = getLastSessionDate(data, [slot]);
-  return until === null ? removeSlot(data, slot.id) : patchSlot(data, slot.id, { until });
+  if (until !== null) return patchSlot(data, slot.id, { until });
+
+  const updated = removeSlot(data, slot.id);
+  // The class's last session, if it has one, belongs to the version that this slot replaced.
+  const [predecessor, ...otherCandidates] = listPredecessors(updated, slot);
+  return predecessor && otherCandidates.length === 0 ? deleteSlot(updated, predecessor) : updated;
 }
 
 /** The scopes that the student chooses between. Empty when the edit cannot affect the past. */
@@ -85,6 +92,17 @@ export function getEditScopes(
   if (isChanged("weekday") || isChanged("weeks") || isChanged("batch")) return ["future"];
   if (isChanged("start") || isChanged("end") || isChanged("weight")) return ["future", "always"];
   return [];
+}
+
+/** The first date of an edit with the scope "future". */
+export function getChangeDate(
+  data: AppData,
+  slot: Slot,
+  fields: SlotFields,
+  now: DateTime,
+): IsoDate {
+  const requestedDate = skipEndedToday(getLatestDate(now.date, fields.from), [slot, fields], now);
+  return getEffectiveDate(data, [slot], requestedDate);
 }
 
 function correctSessions(
@@ -114,7 +132,7 @@ export function editSlot(
   const isCorrection = scope === "always" && scopes.includes("always");
 
   if (scopes.length > 0 && !isCorrection) {
-    const from = getEffectiveDate(data, [slot], getLatestDate(now.date, fields.from));
+    const from = getChangeDate(data, slot, fields, now);
     return addSlot(endSlot(data, slot, from), slot.subjectId, { ...fields, from }, now.date);
   }
 

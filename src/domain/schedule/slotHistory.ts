@@ -1,6 +1,7 @@
-import { getLatestDate, listDates, shiftDate, type IsoDate } from "../dates";
+import { getLatestDate, getWeekday, listDates, shiftDate, type IsoDate } from "../dates";
 import type { AppData, Slot } from "../schema";
-import { doSlotsOverlap } from "./overlaps";
+import type { DateTime } from "../times";
+import { doSlotsOverlap, type SlotTiming } from "./overlaps";
 import { getScheduledSlots } from "./schedule";
 
 /** The date of the last session of any of `slots`, or null when they have none. */
@@ -19,6 +20,26 @@ export function getEffectiveDate(
 ): IsoDate {
   const lastSessionDate = getLastSessionDate(data, slots);
   return getLatestDate(requestedDate, lastSessionDate && shiftDate(lastSessionDate, 1));
+}
+
+/** `date`, or tomorrow when it is today and one of `slots` has already had its class today. */
+export function skipEndedToday(
+  date: IsoDate,
+  slots: readonly SlotTiming[],
+  now: DateTime,
+): IsoDate {
+  const hasEndedToday = slots.some(
+    ({ weekday, end }) => weekday === getWeekday(now.date) && end <= now.time,
+  );
+  return date === now.date && hasEndedToday ? shiftDate(date, 1) : date;
+}
+
+/** The ended slots of the same subject that `slot` may have replaced. */
+export function listPredecessors(data: AppData, slot: Pick<Slot, "subjectId" | "from">): Slot[] {
+  return data.slots.filter(
+    ({ subjectId, until }) =>
+      subjectId === slot.subjectId && until !== null && shiftDate(until, 1) === slot.from,
+  );
 }
 
 /** True when the slot has a session, or was scheduled on some date before `date`. */

@@ -29,7 +29,8 @@ export interface WeekLayout<Entry> {
 
 const SUNDAY_FIRST: readonly Weekday[] = [7, 1, 2, 3, 4, 5, 6];
 const MIN_DAY_COUNT = 5;
-const DEFAULT_HOURS = [9, 10, 11, 12];
+/** A grid that keeps its empty hours shows at least these, so that there are cells to tap. */
+const MIN_HOUR_SPAN = { first: 9, last: 15 };
 
 /** The working week that covers `usedWeekdays`. It starts on Sunday if Saturday is the day off. */
 export function getWorkingWeek(usedWeekdays: readonly Weekday[]): Weekday[] {
@@ -39,7 +40,6 @@ export function getWorkingWeek(usedWeekdays: readonly Weekday[]): Weekday[] {
 }
 
 function listHours(entries: readonly WeeklyEntry[], skipEmptyHours: boolean): number[] {
-  if (entries.length === 0) return DEFAULT_HOURS;
   const allHours = Array.from({ length: 24 }, (_, hour) => hour);
   const usedHours = allHours.filter((hour) =>
     entries.some(
@@ -48,7 +48,10 @@ function listHours(entries: readonly WeeklyEntry[], skipEmptyHours: boolean): nu
   );
   return skipEmptyHours
     ? usedHours
-    : allHours.slice(Math.min(...usedHours), Math.max(...usedHours) + 1);
+    : allHours.slice(
+        Math.min(MIN_HOUR_SPAN.first, ...usedHours),
+        Math.max(MIN_HOUR_SPAN.last, ...usedHours) + 1,
+      );
 }
 
 /** Splits one day into runs of entries that overlap, directly or through another entry. */

@@ -27,9 +27,10 @@ export function splitCharacters(text: string): string[] {
   return text.match(/\P{M}\p{M}*/gu) ?? [];
 }
 
-/** The code, or else the initials ("Theory of Computation" is "TC") or the start of a lone word. */
+/** The code, a short Latin name, the initials ("Theory of Computation" is "TC") or the start of a lone word. */
 export function getShortName({ name, code }: Pick<Subject, "name" | "code">): string {
   if (code !== "") return code;
+  if (/^[ -~]{1,7}$/.test(name)) return name;
 
   const words = (name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).filter(
     (word) => !MINOR_WORDS.has(word.toLowerCase()),

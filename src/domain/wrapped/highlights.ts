@@ -46,6 +46,15 @@ function findTimeOfDayHighlight(sessions: readonly Session[]): Highlight | null 
   return { kind: difference > 0 ? "earlyClasses" : "lateClasses" };
 }
 
+/** Counts only weeks that are fully marked and more than half as full as the fullest. */
+function countPerfectWeeks(weeks: readonly ActivityDay[][]): number {
+  const tallies = weeks
+    .filter((days) => !days.some((day) => day.hasUncountedClass))
+    .map((days) => days.reduce(addTallies, EMPTY_TALLY));
+  const minHeld = Math.floor(Math.max(...tallies.map((tally) => tally.held)) / 2) + 1;
+  return tallies.filter((tally) => isPerfect(tally, minHeld)).length;
+}
+
 function createCountHighlight(kind: keyof typeof MIN_COUNTS, count: number): Highlight | null {
   return count >= MIN_COUNTS[kind] ? { kind, count } : null;
 }
@@ -63,21 +72,20 @@ export function listHighlights(
   const perfect = largestFirst.find((summary) => isPerfect(summary, MIN_SAMPLE_SIZE));
   const lowPoint = findLowPoint(trend);
   const isComeback = lowPoint && !isOnTarget(lowPoint, overall.target) && overall.zone !== "below";
-  const perfectWeeks = weeks.filter((days) => isPerfect(days.reduce(addTallies, EMPTY_TALLY), 1));
 
   const candidates: (Highlight | null)[] = [
     isPerfect(overall, MIN_SAMPLE_SIZE) ? { kind: "perfectSemester" } : null,
     narrow ? { kind: "narrowMargin", subject: narrow.subject } : null,
     isComeback ? { kind: "comeback", lowPoint } : null,
     perfect ? { kind: "perfectSubject", subject: perfect.subject } : null,
-    createCountHighlight("perfectWeeks", perfectWeeks.length),
+    createCountHighlight("perfectWeeks", countPerfectWeeks(weeks)),
     findTimeOfDayHighlight(sessions),
-    createCountHighlight("streak", computeStreaks(sessions).longest),
     createCountHighlight(
       "extraClasses",
       countByStatus(sessions.filter((session) => session.isExtra)).present,
     ),
     createCountHighlight("cancellations", countByStatus(sessions).cancelled),
+    createCountHighlight("streak", computeStreaks(sessions).longest),
   ];
   return candidates.filter((highlight) => highlight !== null);
 }

@@ -98,6 +98,17 @@ describe("with a baseline that hides earlier classes", () => {
   });
 });
 
+test("an update from the portal neither shortens the trend nor shows as a jump", () => {
+  const { trend } = computeStatistics({
+    subjects: [buildSubject({ baseAttended: 9, baseHeld: 10, baseAsOf: "2027-01-12" })],
+    sessions: [buildSession("2027-01-04", "absent"), buildSession("2027-01-11", "present")],
+  });
+  expect(trend).toMatchObject([
+    { attended: 8, held: 9 },
+    { attended: 9, held: 10 },
+  ]);
+});
+
 test("the headline and the end of the trend equal the Subjects total", () => {
   const sample = SAMPLES.strategist("2027-04-27");
   const baselines = fc.record({
@@ -107,7 +118,7 @@ test("the headline and the end of the trend equal the Subjects total", () => {
   });
   fc.assert(
     fc.property(
-      fc.subarray(sample.sessions),
+      fc.subarray(sample.sessions, { minLength: 1 }),
       fc.array(baselines, { minLength: 1 }),
       dates,
       (sessions, changes, startDate) => {

@@ -1,5 +1,6 @@
 import type { Persona } from "../../constants/personaBounds";
 import { computeStreaks, listActivityWeeks, type ActivityDay } from "../attendance/activity";
+import { hasUnrecordedClasses } from "../attendance/baseline";
 import { summarizeSemester, type SubjectSummary, type Summary } from "../attendance/summary";
 import { compareShares, countMissed, tallySessions, type Tally } from "../attendance/tally";
 import { groupBy, sortBy, sumBy } from "../collections";
@@ -8,7 +9,7 @@ import type { AppData, Profile, Session } from "../schema";
 import { getDurationMinutes } from "../times";
 import { listHighlights, type Highlight } from "./highlights";
 import { getPersona } from "./persona";
-import { computeTrend, hasUnrecordedClasses, type TrendPoint } from "./trend";
+import { computeTrend, type TrendPoint } from "./trend";
 
 export interface WeekdayTally extends Tally {
   weekday: Weekday;

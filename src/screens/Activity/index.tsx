@@ -8,7 +8,7 @@ import { InlineMessage } from "../../components/UI/InlineMessage";
 import { StatisticCards } from "../../components/UI/Statistic";
 import { computeStreaks, listActivityWeeks } from "../../domain/attendance/activity";
 import type { IsoDate } from "../../domain/dates";
-import { useAppData } from "../../hooks/useStore";
+import { useAppData, useToday } from "../../hooks/useStore";
 import type { ScreenProps } from "../../types/routes";
 import { ContributionGrid } from "./components/ContributionGrid";
 import { ShadeLegend } from "./components/ShadeLegend";
@@ -16,7 +16,7 @@ import { ShadeLegend } from "./components/ShadeLegend";
 export default function Activity({ navigation }: ScreenProps<"Activity">): ReactNode {
   const data = useAppData();
   const [openDate, setOpenDate] = useState<IsoDate | null>(null);
-  const streaks = computeStreaks(data.sessions);
+  const streaks = computeStreaks(data.sessions, useToday());
 
   return (
     <Screen header={<ScreenHeader title="Activity" onBack={navigation.goBack} />}>

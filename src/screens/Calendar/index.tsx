@@ -5,8 +5,8 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { IconButton } from "../../components/UI/IconButton";
 import { Row } from "../../components/UI/Layout";
 import { SegmentedControl } from "../../components/UI/SegmentedControl";
-import { getMonthStart, shiftMonth } from "../../domain/dates";
-import { useToday } from "../../hooks/useStore";
+import { clampDate, getMonthStart, shiftMonth } from "../../domain/dates";
+import { useStoreValue } from "../../hooks/useStore";
 import { formatIsoDate } from "../../utils/dateText";
 import { RecordsMode } from "./components/RecordsMode";
 
@@ -19,37 +19,44 @@ const MODE_CHOICES = [
 
 export default function Calendar(): ReactNode {
   const [mode, setMode] = useState<"records" | "holidays">("records");
+  const currentMonth = useStoreValue(({ data: { semester }, now }) =>
+    getMonthStart(clampDate(now.date, semester.startDate, semester.endDate)),
+  );
   // An offset, so that the tab follows the date when it rolls over into a new month.
   const [monthOffset, setMonthOffset] = useState(0);
-  const month = shiftMonth(getMonthStart(useToday()), monthOffset);
+  const month = shiftMonth(currentMonth, monthOffset);
 
+  const header = (
+    <ScreenHeader title={formatIsoDate(month, "monthYear")}>
+      <Row gap="xxs">
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </Row>
+    </ScreenHeader>
+  );
+  const modeSwitch = (
+    <SegmentedControl
+      label="Calendar mode"
+      choices={MODE_CHOICES}
+      value={mode}
+      onChange={setMode}
+    />
+  );
+
+  if (mode === "holidays")
+    return <HolidayMode month={month} header={header} modeSwitch={modeSwitch} />;
   return (
-    <Screen
-      isTab
-      header={
-        <ScreenHeader title={formatIsoDate(month, "monthYear")}>
-          <Row gap="xxs">
-            <IconButton
-              icon="chevron-back"
-              label="Previous month"
-              onPress={() => setMonthOffset(monthOffset - 1)}
-            />
-            <IconButton
-              icon="chevron-forward"
-              label="Next month"
-              onPress={() => setMonthOffset(monthOffset + 1)}
-            />
-          </Row>
-        </ScreenHeader>
-      }
-    >
-      <SegmentedControl
-        label="Calendar mode"
-        choices={MODE_CHOICES}
-        value={mode}
-        onChange={setMode}
-      />
-      {mode === "records" ? <RecordsMode month={month} /> : <HolidayMode month={month} />}
+    <Screen isTab header={header}>
+      {modeSwitch}
+      <RecordsMode month={month} />
     </Screen>
   );
 }

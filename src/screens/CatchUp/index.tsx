@@ -21,9 +21,11 @@ const SWIPE_HINTS = ["← Absent", "↑ Cancelled", "Present →"];
 
 export default function CatchUp({ navigation, route }: ScreenProps<"CatchUp">): ReactNode {
   const styles = useStyles();
-  const { cardCount, remainingCards, submitAnswer, undoAnswer } = useDeck(route.params.scope);
+  const { answeredCount, remainingCards, canUndo, submitAnswer, undoAnswer } = useDeck(
+    route.params.scope,
+  );
   const [card] = remainingCards;
-  const answeredCount = cardCount - remainingCards.length;
+  const cardCount = answeredCount + remainingCards.length;
   const markCard = (status: Status): void => submitAnswer({ kind: "mark", status });
 
   useEffect(() => {
@@ -55,7 +57,7 @@ export default function CatchUp({ navigation, route }: ScreenProps<"CatchUp">): 
               variant="outline"
               icon="arrow-undo-outline"
               label="Undo"
-              isDisabled={answeredCount === 0}
+              isDisabled={!canUndo}
               onPress={undoAnswer}
             />
             <Button
@@ -101,7 +103,6 @@ const useStyles = createStyleHook((palette) => ({
   content: {
     flex: 1,
     gap: SPACE.sm,
-    overflow: "hidden",
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.xl,

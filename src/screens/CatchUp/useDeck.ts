@@ -3,45 +3,51 @@ import { listNewUnmarked } from "../../domain/attendance/catchUp";
 import { listUnmarked } from "../../domain/attendance/unmarked";
 import type { Occurrence } from "../../domain/schedule/occurrences";
 import type { AppData } from "../../domain/schema";
-import { useServices } from "../../hooks/contexts";
-import { useActions } from "../../hooks/useStore";
+import { useActions, useAppData, useNow } from "../../hooks/useStore";
 import { createCatchUpActions, type CatchUpAnswer } from "../../state/actions/catchUp";
 
 interface AnsweredStep {
-  endIndex: number;
-  previousData: AppData;
+  cards: Occurrence[];
+  dataBefore: AppData;
+  dataAfter: AppData;
 }
 
 interface Deck {
-  cardCount: number;
+  answeredCount: number;
   /** The current card is the first. */
   remainingCards: Occurrence[];
-  submitAnswer: (answer: CatchUpAnswer, answeredCount?: number) => void;
+  canUndo: boolean;
+  /** Applies `answer` to the first `cardCount` of the remaining cards. */
+  submitAnswer: (answer: CatchUpAnswer, cardCount?: number) => void;
   undoAnswer: () => void;
 }
 
-/** The cards are fixed when the deck opens, so that its progress bar only moves forward. */
+/** The cards are derived from the store, so a deck left open never asks about a marked class. */
 export function useDeck(scope: "new" | "all"): Deck {
-  const { store } = useServices();
+  const data = useAppData();
+  const now = useNow();
   const { answerCards, revertAnswer } = useActions(createCatchUpActions);
-  const [deck] = useState(() => {
-    const { data, now } = store.getState();
-    return scope === "new" ? listNewUnmarked(data, now) : listUnmarked(data, now);
-  });
   const [steps, setSteps] = useState<AnsweredStep[]>([]);
   const lastStep = steps.at(-1);
-  const startIndex = lastStep?.endIndex ?? 0;
+  const earlierCards = steps.flatMap((step) => step.cards);
+  const earlierKeys = new Set(earlierCards.map((card) => card.key));
+  const unmarked = scope === "new" ? listNewUnmarked(data, now) : listUnmarked(data, now);
+  const remainingCards = unmarked.filter((card) => !earlierKeys.has(card.key));
 
   return {
-    cardCount: deck.length,
-    remainingCards: deck.slice(startIndex),
-    submitAnswer(answer, answeredCount = 1) {
-      const endIndex = startIndex + answeredCount;
-      const previousData = answerCards({ deck, startIndex, endIndex }, answer);
-      if (previousData) setSteps([...steps, { endIndex, previousData }]);
+    answeredCount: earlierCards.length,
+    remainingCards,
+    canUndo: lastStep?.dataAfter === data,
+    submitAnswer(answer, cardCount = 1) {
+      const cards = remainingCards.slice(0, cardCount);
+      const dataAfter = answerCards(
+        { earlierCards, cards, laterCards: remainingCards.slice(cardCount) },
+        answer,
+      );
+      if (dataAfter) setSteps([...steps, { cards, dataBefore: data, dataAfter }]);
     },
     undoAnswer() {
-      if (lastStep) revertAnswer(lastStep.previousData);
+      if (lastStep) revertAnswer(lastStep.dataBefore);
       setSteps(steps.slice(0, -1));
     },
   };

@@ -66,11 +66,7 @@ export default function DataRecovery({ navigation }: ScreenProps<"DataRecovery">
         )}
         <Button label="Try again" onPress={retryLoad} />
         {hasReadableData && (
-          <Button
-            variant="tonal"
-            label="Keep what can be read"
-            onPress={() => keepReadableData(data)}
-          />
+          <Button variant="tonal" label="Keep what can be read" onPress={keepReadableData} />
         )}
         <Button
           variant="tonal"

@@ -21,7 +21,6 @@ import { summarizeSemester } from "../../domain/attendance/summary";
 import { shiftDate } from "../../domain/dates";
 import { parseTallyInput, type TallyInput } from "../../domain/input/numbers";
 import { useDraft } from "../../hooks/useDraft";
-import { useFinishImport } from "../../hooks/useFinishImport";
 import { useActions, useAppData, useNow } from "../../hooks/useStore";
 import { createBaselineActions } from "../../state/actions/baselines";
 import type { ScreenProps } from "../../types/routes";
@@ -33,11 +32,10 @@ export default function PortalNumbers({
   navigation,
   route,
 }: ScreenProps<"PortalNumbers">): ReactNode {
-  const { subjectIds, hasDates } = route.params;
+  const { subjectIds } = route.params;
   const data = useAppData();
   const now = useNow();
   const { saveBaselines } = useActions(createBaselineActions);
-  const finishImport = useFinishImport();
   const {
     draft: inputs,
     updateDraft: updateInputs,
@@ -69,7 +67,7 @@ export default function PortalNumbers({
 
   const isImportUndone = subjects.length === 0;
   useEffect(() => {
-    if (isImportUndone) navigation.goBack();
+    if (isImportUndone) navigation.replace("ImportTimetable");
   }, [isImportUndone, navigation]);
 
   function submitForm(): void {
@@ -81,6 +79,7 @@ export default function PortalNumbers({
 
   return (
     <Screen
+      showsEarlierUndo
       header={
         <ScreenHeader title="Portal numbers">
           {!hasEdits && <Button variant="link" label="Skip" onPress={() => setIsFinished(true)} />}
@@ -99,8 +98,7 @@ export default function PortalNumbers({
       }
     >
       <Text variant="label" color="muted">
-        Already had some classes? Copy the numbers from your college portal to see what you can
-        miss. You can also do this later.
+        Already had classes? Copy your college portal&apos;s numbers to see what you can miss.
       </Text>
       {needsDate && <BaselineDateField subjectIds={subjectIds} value={date} onChange={setDate} />}
       {summaries.map((summary) => (
@@ -122,7 +120,7 @@ export default function PortalNumbers({
       <UnsavedChangesGuard
         hasEdits={hasEdits && !isImportUndone}
         isFinished={isFinished}
-        onFinished={() => finishImport({ hasDates })}
+        onFinished={() => navigation.popTo("Tabs", { screen: "Subjects" })}
       />
     </Screen>
   );

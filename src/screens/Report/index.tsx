@@ -13,7 +13,7 @@ import { formatReport } from "../../utils/reportText";
 
 export default function Report({ navigation, route }: ScreenProps<"Report">): ReactNode {
   const data = useSemesterSnapshot(route.params?.archiveId);
-  const report = formatReport(data, useNow());
+  const report = formatReport(data, useNow(), { isArchived: route.params !== undefined });
   const { copyText, shareText } = useActions(createSharingActions);
   const hasSubjects = data.subjects.length > 0;
 

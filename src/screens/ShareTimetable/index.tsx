@@ -19,7 +19,7 @@ import { QrCard } from "./components/QrCard";
 import { SubjectSelection } from "./components/SubjectSelection";
 
 const MESSAGE_INSTRUCTIONS =
-  "Copy this whole message, open Leeway, tap Import timetable, then Paste.";
+  "Copy this whole message. In Leeway, tap Import (on the first screen or in Settings), then Paste.";
 
 export default function ShareTimetable({ navigation }: ScreenProps<"ShareTimetable">): ReactNode {
   const data = useAppData();

@@ -59,7 +59,7 @@ export default function Subject({ navigation, route }: ScreenProps<"Subject">): 
               label="Update from portal"
               onPress={() => setIsUpdatingBaseline(true)}
             />
-            <RecordCalendar sessions={sessions} onPressDate={setEditedDate} />
+            <RecordCalendar subjectId={subjectId} sessions={sessions} onPressDate={setEditedDate} />
             <SectionHeading title="Records" />
           </Column>
         }

@@ -104,7 +104,7 @@ export default function SubjectEditor({
           Portal numbers
         </Text>
         <Text variant="caption" color="muted">
-          Starting mid-semester? Copy what your college portal shows.
+          Starting mid-semester? Copy what your college portal shows up to yesterday.
         </Text>
         <BaselineFields
           subjectId={subject?.id}

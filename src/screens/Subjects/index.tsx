@@ -11,7 +11,7 @@ import { Column } from "../../components/UI/Layout";
 import { ScreenList } from "../../components/UI/ScreenList";
 import { sortWorstFirst, summarizeSemester } from "../../domain/attendance/summary";
 import type { Zone } from "../../domain/attendance/tally";
-import { countRemainingPeriods } from "../../domain/attendance/unmarked";
+import { computeOutlooks } from "../../domain/attendance/outlook";
 import { groupBy } from "../../domain/collections";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppData, useToday } from "../../hooks/useStore";
@@ -20,7 +20,7 @@ import { OverallCard } from "./components/OverallCard";
 export default function Subjects(): ReactNode {
   const navigation = useAppNavigation();
   const data = useAppData();
-  const remainingCounts = countRemainingPeriods(data, useToday());
+  const outlooks = computeOutlooks(data, useToday());
   const { overall, subjects } = summarizeSemester(data);
   const sortedSummaries = sortWorstFirst(subjects);
   const summariesByZone = groupBy(sortedSummaries, (summary) => summary.zone);
@@ -81,7 +81,7 @@ export default function Subjects(): ReactNode {
             <SubjectSummaryCard
               subject={item.subject}
               summary={item}
-              remainingCount={remainingCounts.get(item.subject.id)}
+              outlook={outlooks.get(item.subject.id)}
               onPress={() => navigation.navigate("Subject", { subjectId: item.subject.id })}
             />
           )}

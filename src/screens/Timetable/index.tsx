@@ -5,7 +5,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { Button } from "../../components/UI/Button";
 import { IconButton } from "../../components/UI/IconButton";
 import { Text } from "../../components/UI/Text";
-import { createGridEntry, type GridEntry } from "../../components/WeekGrid/entries";
+import type { GridEntry } from "../../components/WeekGrid/entries";
 import { WeekGridCard } from "../../components/WeekGrid/WeekGridCard";
 import { MIN_TOUCH_SIZE } from "../../constants/tokens";
 import { getWeekday, type Weekday } from "../../domain/dates";
@@ -14,6 +14,7 @@ import { isInBatch, isOpenSlot } from "../../domain/schedule/schedule";
 import { createSlotDraft, listNamedSlots } from "../../domain/schedule/slotDrafts";
 import type { Slot } from "../../domain/schema";
 import { getSubject } from "../../domain/subjects/lookup";
+import { getShortNames } from "../../domain/subjects/names";
 import { getDurationMinutes, type ClockTime } from "../../domain/times";
 import { useActions, useAppData, useNow } from "../../hooks/useStore";
 import { useTimeFormat } from "../../hooks/useTimeFormat";
@@ -22,6 +23,7 @@ import type { ScreenProps } from "../../types/routes";
 import { formatWeekday } from "../../utils/dateText";
 import { joinDetails } from "../../utils/lists";
 import { formatSlotDetails } from "../../utils/slotText";
+import { EndingSlotDialog } from "./components/EndingSlotDialog";
 
 const HOUR_HEIGHT = { min: 56, max: 140 };
 const ALTERNATE_WEEKS_SIGN = "½";
@@ -43,18 +45,21 @@ export default function Timetable({ navigation }: ScreenProps<"Timetable">): Rea
   const { formatRange } = useTimeFormat();
   const { saveSlots, removeSlot } = useActions(createSubjectActions);
   const [sheet, setSheet] = useState<SheetState | null>(null);
-  const slots = data.slots.filter(isOpenSlot);
+  const slots = data.slots.filter(({ until }) => until === null || until > now.date);
+  const endingDate = sheet?.slot?.until;
   const nextSlotId = findNextClass(data, now)?.slotId;
 
   const entries = slots.map((slot): GridEntry => {
     const subject = getSubject(data, slot.subjectId);
     const isHighlighted = slot.id === nextSlotId;
     return {
-      ...createGridEntry(slot.id, subject, slot),
+      ...slot,
+      label: getShortNames(data.subjects).get(subject.id) ?? subject.name,
+      color: subject.color,
       detail: [slot.weeks !== "all" && ALTERNATE_WEEKS_SIGN, slot.batch, slot.room]
         .filter(Boolean)
         .join(" "),
-      isFaint: !isInBatch(slot, data.semester.batch),
+      isFaint: !isInBatch(slot, data.semester.batch) || !isOpenSlot(slot),
       isHighlighted,
       accessibilityLabel: joinDetails(
         subject.name,
@@ -76,6 +81,9 @@ export default function Timetable({ navigation }: ScreenProps<"Timetable">): Rea
 
   return (
     <Screen
+      footer={
+        <Button variant="outline" icon="add" label="Add class" onPress={() => setSheet({})} />
+      }
       header={
         <ScreenHeader title="Timetable" onBack={navigation.goBack}>
           <IconButton
@@ -100,12 +108,18 @@ export default function Timetable({ navigation }: ScreenProps<"Timetable">): Rea
         {joinDetails(
           "Tap a class to edit it, or an empty place to add one",
           entries.some((entry) => entry.isHighlighted) && "Ringed: next class",
-          entries.some((entry) => entry.isFaint) && "Dashed: another batch",
+          entries.some((entry) => entry.isFaint) && "Dashed: another batch, or about to end",
           slots.some((slot) => slot.weeks !== "all") && `${ALTERNATE_WEEKS_SIGN}: alternate weeks`,
         )}
       </Text>
-      <Button variant="outline" icon="add" label="Add class" onPress={() => setSheet({})} />
-      {sheet && (
+      {typeof endingDate === "string" && (
+        <EndingSlotDialog
+          until={endingDate}
+          onDelete={deleteEditedSlot}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet && !endingDate && (
         <SlotSheet
           slot={sheet.slot && createSlotDraft(sheet.slot)}
           cell={sheet.cell}

@@ -11,7 +11,9 @@ import { SUBJECT_COLORS } from "../../constants/subjectColors";
 import { SPACE } from "../../constants/tokens";
 import type { Summary } from "../../domain/attendance/summary";
 import { useIsShortScreen } from "../../hooks/useLayoutSize";
+import { useStoreValue } from "../../hooks/useStore";
 import type { ScreenProps } from "../../types/routes";
+import { formatCount } from "../../utils/plurals";
 
 const ILLUSTRATION_SUBJECT = { name: "Your subject", code: "", color: SUBJECT_COLORS[2].hex };
 const ILLUSTRATION_SUMMARY: Summary = {
@@ -24,6 +26,7 @@ const ILLUSTRATION_SUMMARY: Summary = {
 };
 
 export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNode {
+  const subjectCount = useStoreValue((state) => state.data.subjects.length);
   const isShortScreen = useIsShortScreen();
   return (
     <Screen>
@@ -41,6 +44,13 @@ export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNo
         </View>
       </Column>
       <Column gap="sm">
+        {subjectCount > 0 && (
+          <InlineMessage
+            isCentered
+            icon="checkmark-circle"
+            text={`Your ${formatCount(subjectCount, "subject is", "subjects are")} saved. Finish setting up to see them.`}
+          />
+        )}
         <Button label="Set up my semester" onPress={() => navigation.navigate("Setup")} />
         <Button
           variant="outline"

@@ -4,6 +4,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { Button } from "../../components/UI/Button";
 import { EmptyState } from "../../components/UI/EmptyState";
 import { listUnmarked } from "../../domain/attendance/unmarked";
+import { findNextClass } from "../../domain/schedule/nextClass";
 import { computeWrappedStatistics } from "../../domain/wrapped/statistics";
 import { useSemesterSnapshot } from "../../hooks/useSemesterSnapshot";
 import { useActions, useNow } from "../../hooks/useStore";
@@ -17,7 +18,7 @@ export default function Wrapped({ navigation, route }: ScreenProps<"Wrapped">): 
   const { markWrappedSeen } = useActions(createSettingsActions);
   const isArchived = route.params !== undefined;
   const statistics = computeWrappedStatistics(data, {
-    isFinal: isArchived || now.date >= data.semester.endDate,
+    isFinal: isArchived || (now.date >= data.semester.endDate && !findNextClass(data, now)),
   });
   const unmarkedCount = listUnmarked(data, now).length;
   const openCatchUp = isArchived
@@ -42,7 +43,11 @@ export default function Wrapped({ navigation, route }: ScreenProps<"Wrapped">): 
         icon="sparkles"
         color="secondary"
         title="No story to tell yet"
-        message="It takes one class marked present or absent, or your portal numbers."
+        message={
+          data.sessions.length > 0
+            ? "Every class you marked was cancelled. Nothing held, nothing missed."
+            : "It takes one class marked present or absent, or your portal numbers."
+        }
       >
         {unmarkedCount > 0 && openCatchUp && (
           <Button label={`Catch up on ${unmarkedCount} unmarked`} onPress={openCatchUp} />

@@ -46,7 +46,7 @@ export function usePlayback(): Playback {
   }, [pageIndex]);
 
   function turnPage(step: number): void {
-    setIsSharingPage(false);
+    if (isSharingPage) return;
     setPosition((current) => ({
       pageIndex: Math.max(0, Math.min(CARD_PAGE_INDEX, current.pageIndex + step)),
       previousPageIndex: current.pageIndex,

@@ -1,13 +1,12 @@
-import { listDates, type IsoDate } from "../../domain/dates";
+import { listDates, type DateRange, type IsoDate } from "../../domain/dates";
 import { deleteHolidays, setHolidays, setSwap } from "../../domain/schedule/calendarEdits";
-import type { HolidayRun } from "../../domain/schedule/holidayRuns";
 import type { Swap } from "../../domain/schema";
 import type { ActionContext } from "./context";
 
 export interface CalendarActions {
   /** Returns false when a rule refused the change. */
   saveHoliday(dates: readonly IsoDate[], name: string): boolean;
-  removeHoliday(run: HolidayRun): void;
+  removeHoliday(range: DateRange): void;
   saveSwap(swap: Swap): void;
 }
 

@@ -10,14 +10,14 @@ export type CatchUpAnswer =
   { kind: "mark"; status: Status } | { kind: "holiday"; name: string } | { kind: "skip" };
 
 export interface DeckPosition {
-  deck: readonly Occurrence[];
-  /** The answer applies to `deck.slice(startIndex, endIndex)`. */
-  startIndex: number;
-  endIndex: number;
+  earlierCards: Occurrence[];
+  /** The cards that the answer applies to. */
+  cards: Occurrence[];
+  laterCards: Occurrence[];
 }
 
 export interface CatchUpActions {
-  /** Returns the data from before the answer, or null when a rule refused it. */
+  /** Returns the data after the answer, or null when a rule refused it. */
   answerCards(position: DeckPosition, answer: CatchUpAnswer): AppData | null;
   revertAnswer(previousData: AppData): void;
 }
@@ -40,21 +40,20 @@ function applyAnswer(
 
 export function createCatchUpActions({ commit, getState, device }: ActionContext): CatchUpActions {
   return {
-    answerCards({ deck, startIndex, endIndex }, answer) {
-      const previousData = getState().data;
+    answerCards({ earlierCards, cards, laterCards }, answer) {
       // The deck and its own Undo button close after the last card, so the notice bar takes over.
       const undoMessage =
-        endIndex === deck.length && answer.kind !== "skip" ? "Catch-up done" : undefined;
+        laterCards.length === 0 && answer.kind !== "skip" ? "Catch-up done" : undefined;
       const isAccepted = commit(
         (data, now) => {
-          const answered = applyAnswer(data, deck.slice(startIndex, endIndex), answer, now);
-          return advanceCatchUp(answered, deck.slice(0, endIndex), deck.slice(endIndex));
+          const answered = applyAnswer(data, cards, answer, now);
+          return advanceCatchUp(answered, [...earlierCards, ...cards], laterCards);
         },
         { undoMessage },
       );
       if (!isAccepted) return null;
       device.haptics.playTap();
-      return previousData;
+      return getState().data;
     },
     revertAnswer: (previousData) => commit(() => previousData, { isReplacement: true }),
   };

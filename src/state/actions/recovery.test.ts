@@ -36,8 +36,8 @@ test("trying again loads the data once storage works", async () => {
 });
 
 test("keeping what can be read saves sessions whose subject was lost", async () => {
-  const { storage, store, keepReadableData } = await launchWithFault(corruptSubjects);
-  keepReadableData(store.getState().failedLoad.data);
+  const { storage, keepReadableData } = await launchWithFault(corruptSubjects);
+  keepReadableData();
   await waitForSaves();
   expect(getFractions((await launchStore(storage)).getState().data)).toEqual(["1/1"]);
 });
@@ -64,4 +64,11 @@ test("data in a newer format is never overwritten", async () => {
   resetData();
   await waitForSaves();
   expect(storage.writtenKeys).toEqual([]);
+});
+
+test("undoing a restore made from the notice returns to the readable data", async () => {
+  const { store } = await launchWithFault(({ values }) => values.set("leeway:holidays", "{"));
+  store.getState().commit(() => buildData(), { undoMessage: "Restored", isReplacement: true });
+  store.getState().undo();
+  expect(store.getState().data).toEqual(data);
 });

@@ -1,11 +1,9 @@
-import { recreateMissingSubjects } from "../../db/recovery";
-import type { AppData } from "../../domain/schema";
 import { createInitialData } from "../../domain/semester/initialData";
 import type { ActionContext } from "./context";
 
 export interface RecoveryActions {
   retryLoad(): Promise<void>;
-  keepReadableData(readableData: AppData): void;
+  keepReadableData(): void;
   resetData(): void;
 }
 
@@ -20,8 +18,11 @@ export function createRecoveryActions({
       if (getState().failedLoad)
         showNotice("It still can't be read. Nothing was changed.", "error");
     },
-    keepReadableData(readableData) {
-      commit((_, now) => recreateMissingSubjects(readableData, now), { isReplacement: true });
+    keepReadableData() {
+      const isSemesterLost = getState().failedLoad?.unreadableNames.includes("semester");
+      commit((readableData) => readableData, { isReplacement: true });
+      if (isSemesterLost)
+        showNotice("Your semester's dates were lost. Check them in Settings.", "error");
     },
     resetData() {
       commit((_, now) => createInitialData(now.date), { isReplacement: true });

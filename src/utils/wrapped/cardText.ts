@@ -2,7 +2,6 @@ import type { Highlight } from "../../domain/wrapped/highlights";
 import type { WrappedStatistics } from "../../domain/wrapped/statistics";
 import { formatShare } from "../attendanceText";
 import { formatIsoDate, formatMonthRange, formatWeekday } from "../dateText";
-import { joinDetails } from "../lists";
 import { formatClassCount, formatCount } from "../plurals";
 import { formatHours } from "./durationText";
 import { PERSONA_TEXTS } from "./personaText";
@@ -14,7 +13,8 @@ export interface CardTile {
 }
 
 export interface CardText {
-  byline: string;
+  name: string | undefined;
+  months: string;
   title: string;
   tagline: string;
   percentage: string | undefined;
@@ -30,27 +30,27 @@ function describeHighlight(highlight: Highlight, target: number, privacy: Privac
   const { hidesPercentage, hidesSubjects } = privacy;
   switch (highlight.kind) {
     case "perfectSemester":
-      return hidesPercentage ? null : "Not one class missed.";
+      return hidesPercentage ? null : "Flawless: not one class missed";
     case "narrowMargin":
       if (hidesPercentage) return null;
-      return `Cleared the line in ${hidesSubjects ? "one subject" : highlight.subject.name} by one class.`;
+      return `Close call: ${hidesSubjects ? "a subject" : highlight.subject.name} cleared by one class`;
     case "comeback":
       if (hidesPercentage) return null;
-      return `Came back from ${formatShare(highlight.lowPoint, target)} in week ${highlight.lowPoint.weekNumber}.`;
+      return `Comeback: up from ${formatShare(highlight.lowPoint, target)} in week ${highlight.lowPoint.weekNumber}`;
     case "perfectSubject":
-      return `A perfect record in ${hidesSubjects ? "one subject" : highlight.subject.name}.`;
+      return `Never missed: ${hidesSubjects ? "one subject" : highlight.subject.name}`;
     case "perfectWeeks":
-      return `${highlight.count} weeks without an absence.`;
+      return `${highlight.count} perfect weeks`;
     case "earlyClasses":
-      return "More often there before 10 than after lunch.";
+      return "Early bird: mornings beat afternoons";
     case "lateClasses":
-      return "More often there after lunch than before 10.";
+      return "Late riser: afternoons beat mornings";
     case "streak":
-      return `Showed up ${highlight.count} times running.`;
+      return `On a roll: ${highlight.count} in a row`;
     case "extraClasses":
-      return `Turned up to ${formatCount(highlight.count, "extra class", "extra classes")}.`;
+      return `Extra mile: ${formatCount(highlight.count, "extra class", "extra classes")}`;
     case "cancellations":
-      return `${highlight.count} classes cancelled, all guilt-free.`;
+      return `${highlight.count} classes cancelled, all guilt-free`;
   }
 }
 
@@ -74,10 +74,8 @@ function listTiles(statistics: WrappedStatistics, privacy: Privacy): CardTile[] 
 export function getCardText(statistics: WrappedStatistics, privacy: Privacy): CardText {
   const { profile, semester, overall, persona, highlights, isFinal, sinceDate } = statistics;
   return {
-    byline: joinDetails(
-      !privacy.hidesIdentity && profile.name,
-      formatMonthRange(semester.startDate, semester.endDate),
-    ),
+    name: privacy.hidesIdentity ? undefined : profile.name,
+    months: formatMonthRange(semester.startDate, semester.endDate),
     title: `The ${PERSONA_TEXTS[persona].name}`,
     tagline: PERSONA_TEXTS[persona].tagline,
     percentage: privacy.hidesPercentage ? undefined : formatShare(overall, overall.target),

@@ -1,16 +1,16 @@
-/** From the longest to the shortest. */
+/** From the longest to the shortest. A unit is used once it fits `minCount` times. */
 const DURATION_UNITS = [
-  { name: "two-hour film", minutes: 120, icon: "film" },
-  { name: "twenty-minute nap", minutes: 20, icon: "bed" },
-  { name: "three-minute song", minutes: 3, icon: "musical-notes" },
-  { name: "fifteen-second clip", minutes: 0.25, icon: "phone-portrait" },
+  { name: "eight-hour lie-in", minutes: 480, minCount: 10, icon: "moon" },
+  { name: "two-hour film", minutes: 120, minCount: 2, icon: "film" },
+  { name: "twenty-minute nap", minutes: 20, minCount: 2, icon: "bed" },
+  { name: "fifteen-second clip", minutes: 0.25, minCount: 1, icon: "phone-portrait" },
 ] as const;
 
 export type DurationEquivalent = (typeof DURATION_UNITS)[number] & { count: number };
 
-/** The longest everyday unit that fits at least twice. Undefined for a duration of 0. */
+/** Undefined for a duration of 0. */
 export function findDurationEquivalent(minuteCount: number): DurationEquivalent | undefined {
-  const unit = DURATION_UNITS.find(({ minutes }) => minuteCount >= 2 * minutes);
+  const unit = DURATION_UNITS.find(({ minutes, minCount }) => minuteCount >= minCount * minutes);
   return unit && { ...unit, count: Math.floor(minuteCount / unit.minutes) };
 }
 

@@ -1,7 +1,7 @@
 import { compareShares, countMissed, isOnTarget } from "../../domain/attendance/tally";
 import { countWeeks } from "../../domain/dates";
 import { getNextPersona } from "../../domain/wrapped/persona";
-import type { WrappedStatistics } from "../../domain/wrapped/statistics";
+import type { WeekdayTally, WrappedStatistics } from "../../domain/wrapped/statistics";
 import { formatShare } from "../attendanceText";
 import { formatDateRange, formatIsoDate, formatWeekday } from "../dateText";
 import { joinSentences } from "../lists";
@@ -31,7 +31,7 @@ function describeSinceDate({ sinceDate }: WrappedStatistics): string | undefined
 
 export function getOpeningText(statistics: WrappedStatistics, privacy: Privacy): PageText {
   const { profile, semester, overall, isFinal, weekdays, sinceDate } = statistics;
-  const verb = isFinal ? "was a semester." : "is nearly a semester.";
+  const verb = isFinal ? "was a semester." : "went by fast.";
   const unit = getWeightedUnit(overall.held, overall.isWeighted);
   const weeks = formatCount(countWeeks(semester.startDate, semester.endDate), "week");
   return {
@@ -41,7 +41,7 @@ export function getOpeningText(statistics: WrappedStatistics, privacy: Privacy):
     detail: isFinal ? `${unit} across ${weeks}.` : `${unit} so far.`,
     caption:
       weekdays.length === 0
-        ? "All from your portal numbers, so the days themselves stay blank."
+        ? "All from your portal numbers. Here is how they went."
         : joinSentences(
             "One tile a day. The brighter it is, the more you showed up.",
             sinceDate && "Portal numbers cover the rest.",
@@ -68,7 +68,7 @@ function describeTrend({ trend, overall, isFinal }: WrappedStatistics): string {
 function describeSubjectsBelow({ subjectRanking, overall }: WrappedStatistics): string | null {
   const { length } = subjectRanking.filter((summary) => summary.zone === "below");
   if (length === 0 || overall.zone === "below") return null;
-  return `${formatCount(length, "subject is under its", "subjects are under their")} own line, though. Worth a look.`;
+  return `One gentle note: ${formatCount(length, "subject is under its", "subjects are under their")} own line.`;
 }
 
 export function getTotalText(statistics: WrappedStatistics, privacy: Privacy): PageText {
@@ -87,7 +87,7 @@ export function getTotalText(statistics: WrappedStatistics, privacy: Privacy): P
     lead: "You showed up",
     figure: formatShare(overall, overall.target),
     detail: `of the time: ${overall.attended} of ${formatWeightedCount(overall.held, overall.isWeighted)}.`,
-    caption: joinSentences(describeTrend(statistics), describeSubjectsBelow(statistics)),
+    caption: describeTrend(statistics),
   };
 }
 
@@ -126,9 +126,20 @@ export function getMostMissedText(statistics: WrappedStatistics, privacy: Privac
     tail: "missed you too.",
     detail: privacy.hidesPercentage
       ? undefined
-      : `${countMissed(mostMissed)} of ${formatWeightedCount(mostMissed.held, mostMissed.isWeighted)}`,
+      : `${countMissed(mostMissed)} of ${formatWeightedCount(mostMissed.held, mostMissed.isWeighted)} went on without you.`,
     caption: describeBestSubject(statistics, privacy),
   };
+}
+
+function describeBestDay(
+  bestDay: WeekdayTally,
+  weekdays: readonly WeekdayTally[],
+): Pick<PageText, "lead" | "figure" | "tail"> {
+  const figure = formatWeekday(bestDay.weekday);
+  const tiedCount = weekdays.filter((tally) => compareShares(tally, bestDay) === 0).length - 1;
+  if (weekdays.length === 1) return { lead: "Your only day on record:", figure };
+  if (tiedCount === 0) return { lead: "You are a", figure, tail: "person." };
+  return { figure, tail: `ties with ${tiedCount} more.` };
 }
 
 export function getBestDayText(statistics: WrappedStatistics): PageText {
@@ -143,14 +154,9 @@ export function getBestDayText(statistics: WrappedStatistics): PageText {
     };
   }
 
-  const wording =
-    weekdays.length === 1
-      ? { lead: "Your only day on record:" }
-      : { lead: "You are a", tail: "person." };
   return {
     label,
-    ...wording,
-    figure: formatWeekday(bestDay.weekday),
+    ...describeBestDay(bestDay, weekdays),
     detail: describeSinceDate(statistics),
     caption: `${joinSentences("Longest streak", describeSinceDate(statistics))}: ${formatClassCount(longestStreak)}${longestStreak > 1 ? " in a row" : ""}.`,
   };
@@ -186,7 +192,7 @@ export function getHoursText(statistics: WrappedStatistics, privacy: Privacy): P
   }
   const source = privacy.hidesPercentage
     ? ""
-    : `, from ${formatClassCount(absenceCount)} you were not in`;
+    : `, from the ${formatCount(absenceCount, "absence")} you marked`;
   return {
     label: appendSoFar("Hours saved", statistics),
     lead: "You took back",

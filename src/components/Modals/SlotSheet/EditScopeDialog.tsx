@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
+import type { IsoDate } from "../../../domain/dates";
 import type { EditScope } from "../../../domain/schedule/slotEdits";
-import { getEffectiveDate } from "../../../domain/schedule/slotHistory";
-import type { Slot } from "../../../domain/schema";
-import { useAppData, useToday } from "../../../hooks/useStore";
+import { useToday } from "../../../hooks/useStore";
 import { formatIsoDate } from "../../../utils/dateText";
 import { Dialog } from "../Dialog";
 
@@ -12,24 +11,22 @@ const SCOPE_BUTTONS = {
 } as const;
 
 interface EditScopeDialogProps {
-  slot: Slot;
+  changeDate: IsoDate;
   scopes: readonly EditScope[];
   onSelect: (scope: EditScope) => void;
   onClose: () => void;
 }
 
 export function EditScopeDialog({
-  slot,
+  changeDate,
   scopes,
   onSelect,
   onClose,
 }: EditScopeDialogProps): ReactNode {
   const today = useToday();
-  const effectiveDate = getEffectiveDate(useAppData(), [slot], today);
   const sentences = [
     "A change from today leaves earlier classes and their records as they were.",
-    effectiveDate > today &&
-      `It begins on ${formatIsoDate(effectiveDate, "medium")}, after this class's last record.`,
+    changeDate > today && `This one begins on ${formatIsoDate(changeDate, "medium")}.`,
     scopes.includes("always") && "If it was always like this, its records are corrected too.",
   ];
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { getLatestDate, shiftDate, type IsoDate } from "../../../domain/dates";
+import { getLatestDate, getWeekStart, shiftDate, type IsoDate } from "../../../domain/dates";
 import type { SlotInput } from "../../../domain/input/slot";
 import { getWeekParity } from "../../../domain/schedule/schedule";
 import { useAppData, useToday } from "../../../hooks/useStore";
@@ -32,6 +32,14 @@ export function MoreOptions({
   const [isToggledOpen, setIsToggledOpen] = useState(false);
   const isOpen = isToggledOpen || batchError !== undefined;
   const firstDate = getLatestDate(startDate, value.from);
+  const weekChoices = ["This week", "Next week"].map((label, weekOffset) => {
+    const monday = shiftDate(getWeekStart(getLatestDate(today, firstDate)), 7 * weekOffset);
+    const startsInLaterWeek = getWeekStart(firstDate) > today;
+    return {
+      value: getWeekParity(monday),
+      label: startsInLaterWeek ? `Week of ${formatIsoDate(monday, "short")}` : label,
+    };
+  });
 
   return (
     <>
@@ -58,10 +66,7 @@ export function MoreOptions({
           {value.weeks !== "all" && (
             <ChipGroup
               label="Does it run this week or next?"
-              choices={[
-                { label: "This week", value: getWeekParity(today) },
-                { label: "Next week", value: getWeekParity(shiftDate(today, 7)) },
-              ]}
+              choices={weekChoices}
               value={value.weeks}
               onChange={(weeks) => onChange({ weeks })}
             />

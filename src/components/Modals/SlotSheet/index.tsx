@@ -1,21 +1,26 @@
 import { useState, type ReactNode } from "react";
 import type { Weekday } from "../../../domain/dates";
-import { createSlotInput, parseSlotInput, type SlotInput } from "../../../domain/input/slot";
+import {
+  createSlotInput,
+  getCarriedLocation,
+  parseSlotInput,
+  type SlotInput,
+} from "../../../domain/input/slot";
 import { EMPTY_TIME_INPUT } from "../../../domain/input/time";
 import { listBatches } from "../../../domain/schedule/batches";
 import type { NamedSlot, SlotDraft } from "../../../domain/schedule/slotDrafts";
-import { getEditScopes, type EditScope } from "../../../domain/schedule/slotEdits";
+import { getChangeDate, getEditScopes, type EditScope } from "../../../domain/schedule/slotEdits";
 import { getMinimumFrom } from "../../../domain/schedule/slotHistory";
 import { createTimeRange, getDurationMinutes, type ClockTime } from "../../../domain/times";
 import { useDraft } from "../../../hooks/useDraft";
-import { useAppData, useToday } from "../../../hooks/useStore";
+import { useAppData, useNow } from "../../../hooks/useStore";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
 import { TimeRangeFields } from "../../TimeRangeFields";
 import { Button } from "../../UI/Button";
 import { InlineMessage } from "../../UI/InlineMessage";
 import { Row } from "../../UI/Layout";
 import { TextField } from "../../UI/TextField";
-import { SubjectPicker } from "../../SubjectPicker";
+import { MISSING_SUBJECT_ERROR, SubjectPicker } from "../../SubjectPicker";
 import { WeekdayPicker } from "../../WeekdayPicker";
 import { BatchDialog } from "../BatchDialog";
 import { Sheet } from "../Sheet";
@@ -63,7 +68,7 @@ export function SlotSheet({
   onClose,
 }: SlotSheetProps): ReactNode {
   const data = useAppData();
-  const today = useToday();
+  const now = useNow();
   const timeFormat = useTimeFormat();
   const [subjectId, setSubjectId] = useState(subject?.id);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -84,26 +89,29 @@ export function SlotSheet({
           times: timeFormat.toRangeInput(createTimeRange(cell.start, durationMinutes)),
         }
       : { weekdays: [], times: { start: EMPTY_TIME_INPUT, end: EMPTY_TIME_INPUT } };
-    return createSlotInput(timing, findLastSlot(subjectId), today);
+    return createSlotInput(timing, findLastSlot(subjectId), now.date);
   }
 
   const { draft, updateDraft, hasEdits } = useDraft(createInitialInput);
   const { slots, errors } = parseSlotInput(draft);
   const savedSlot = slot?.savedSlot;
-  const scopes = savedSlot && slots[0] ? getEditScopes(data, savedSlot, slots[0], today) : [];
+  const [editedFields] = slots;
+  const scopes =
+    savedSlot && editedFields ? getEditScopes(data, savedSlot, editedFields, now.date) : [];
+  const isSubjectMissing = !subject && !subjectId;
   const addLabel = draft.weekdays.length > 1 ? `Add ${draft.weekdays.length} classes` : "Add class";
 
   function selectSubject(id: string): void {
-    const lastSlot = findLastSlot(id);
+    const carried = getCarriedLocation(findLastSlot(subjectId));
+    const isLocationTyped = draft.room !== carried.room || draft.block !== carried.block;
     setSubjectId(id);
-    if (lastSlot && !draft.room && !draft.block)
-      updateDraft({ room: lastSlot.room, block: lastSlot.block });
+    if (!isLocationTyped) updateDraft(getCarriedLocation(findLastSlot(id)));
   }
 
   /** Asks the next question that `answers` leaves open, or submits when there is none. */
   function submitForm(answers: Answers): void {
     setShowsErrors(true);
-    if (slots.length === 0 || (!subject && !subjectId)) return;
+    if (slots.length === 0 || isSubjectMissing) return;
 
     const batch = answers.batch ?? studentBatch;
     if (scopes.length > 0 && !answers.scope) {
@@ -122,12 +130,16 @@ export function SlotSheet({
       title={slot ? "Edit class" : "Add class"}
       subtitle={subject?.name || undefined}
       hasEdits={hasEdits}
+      error={showsErrors && isSubjectMissing && MISSING_SUBJECT_ERROR}
       onClose={onClose}
-      footer={<Button label={slot ? "Save class" : addLabel} onPress={() => submitForm({})} />}
+      footer={
+        <Button
+          label={slot ? "Save class" : addLabel}
+          onPress={() => submitForm({ scope: scopes.find((scope) => scope === slot?.scope) })}
+        />
+      }
     >
-      {!subject && (
-        <SubjectPicker value={subjectId} onChange={selectSubject} showsErrors={showsErrors} />
-      )}
+      {!subject && <SubjectPicker value={subjectId} onChange={selectSubject} />}
       <WeekdayPicker
         allowsMultiple={!slot}
         value={draft.weekdays}
@@ -176,9 +188,9 @@ export function SlotSheet({
         <Button variant="dangerLink" icon="trash-outline" label="Delete class" onPress={onDelete} />
       )}
 
-      {prompt?.question === "scope" && savedSlot && (
+      {prompt?.question === "scope" && savedSlot && editedFields && (
         <EditScopeDialog
-          slot={savedSlot}
+          changeDate={getChangeDate(data, savedSlot, editedFields, now)}
           scopes={scopes}
           onSelect={(scope) => submitForm({ scope })}
           onClose={() => setPrompt(null)}

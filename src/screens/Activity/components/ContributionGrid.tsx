@@ -25,8 +25,8 @@ export function ContributionGrid({ weeks, onPressDate }: ContributionGridProps):
     const { date, attended, held } = day;
     if (!day.isInSemester && held === 0) return <View key={date} style={styles.day} />;
 
-    const shade = getShade(day);
-    const isUpcoming = date > today && held === 0;
+    const shade = getShade(day, today);
+    const isUpcoming = date > today && shade === "empty";
     return (
       <Touchable
         key={date}

@@ -8,7 +8,7 @@ import { Text } from "../../../components/UI/Text";
 import { computeStreaks, listActivityWeeks } from "../../../domain/attendance/activity";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { usePalette } from "../../../hooks/usePalette";
-import { useAppData } from "../../../hooks/useStore";
+import { useAppData, useToday } from "../../../hooks/useStore";
 
 /** Above this many weeks, the gaps narrow so that the cells keep a visible size. */
 const DENSE_WEEK_COUNT = 30;
@@ -17,8 +17,9 @@ export function ActivityCard(): ReactNode {
   const navigation = useAppNavigation();
   const palette = usePalette();
   const data = useAppData();
+  const today = useToday();
   const weeks = listActivityWeeks(data);
-  const { current } = computeStreaks(data.sessions);
+  const { current } = computeStreaks(data.sessions, today);
   const gap = weeks.length > DENSE_WEEK_COUNT ? 1 : 3;
 
   return (
@@ -40,7 +41,10 @@ export function ActivityCard(): ReactNode {
             {days.map((day) => (
               <View
                 key={day.date}
-                style={[styles.day, day.isInSemester && getShadeStyle(getShade(day), palette)]}
+                style={[
+                  styles.day,
+                  day.isInSemester && getShadeStyle(getShade(day, today), palette),
+                ]}
               />
             ))}
           </View>

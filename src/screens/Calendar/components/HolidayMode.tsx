@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { HolidaySheet } from "../../../components/Modals/HolidaySheet";
 import { SWAP_BUTTON_LABEL, SwapSheet } from "../../../components/Modals/SwapSheet";
 import { getHolidayAppearance, MonthCalendar } from "../../../components/MonthCalendar";
+import { Screen } from "../../../components/Screen";
 import { Button } from "../../../components/UI/Button";
 import { Card } from "../../../components/UI/Card";
 import { ChipGroup } from "../../../components/UI/ChipGroup";
@@ -28,7 +29,13 @@ const HINTS = {
   range: "Tap the first day, then the last.",
 };
 
-export default function HolidayMode({ month }: { month: IsoDate }): ReactNode {
+interface HolidayModeProps {
+  month: IsoDate;
+  header: ReactNode;
+  modeSwitch: ReactNode;
+}
+
+export default function HolidayMode({ month, header, modeSwitch }: HolidayModeProps): ReactNode {
   const data = useAppData();
   const { saveHoliday } = useActions(createCalendarActions);
   const { mode, dates, selectDate, resetSelection } = useDateSelection();
@@ -46,8 +53,22 @@ export default function HolidayMode({ month }: { month: IsoDate }): ReactNode {
     resetSelection(mode);
   }
 
-  return (
+  const footer = (
     <>
+      {dates.length === 1 && mode === "dates" && (
+        <Button variant="link" label={SWAP_BUTTON_LABEL} onPress={() => setSwapDate(dates[0])} />
+      )}
+      <Button
+        icon="sunny"
+        label={`Add holiday (${formatCount(dates.length, "day")})`}
+        onPress={() => setIsNaming(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen isTab header={header} footer={dates.length > 0 && footer}>
+      {modeSwitch}
       <Card>
         <ChipGroup
           label="Selection"
@@ -56,6 +77,9 @@ export default function HolidayMode({ month }: { month: IsoDate }): ReactNode {
           value={mode}
           onChange={resetSelection}
         />
+        <Text variant="caption" color="muted">
+          {HINTS[mode]}
+        </Text>
         <MonthCalendar
           month={month}
           onPressDate={selectDate}
@@ -65,20 +89,6 @@ export default function HolidayMode({ month }: { month: IsoDate }): ReactNode {
               : getHolidayAppearance(findHoliday(data, date))
           }
         />
-        {dates.length === 0 ? (
-          <Text variant="caption" color="muted" align="center">
-            {HINTS[mode]}
-          </Text>
-        ) : (
-          <Button
-            icon="sunny"
-            label={`Add holiday (${formatCount(dates.length, "day")})`}
-            onPress={() => setIsNaming(true)}
-          />
-        )}
-        {dates.length === 1 && (
-          <Button variant="link" label={SWAP_BUTTON_LABEL} onPress={() => setSwapDate(dates[0])} />
-        )}
       </Card>
       <HolidayList runs={groupHolidayRuns(data.holidays)} />
       {data.swaps.length > 0 && (
@@ -98,6 +108,6 @@ export default function HolidayMode({ month }: { month: IsoDate }): ReactNode {
         <HolidaySheet dates={dates} onSubmit={submitHoliday} onClose={() => setIsNaming(false)} />
       )}
       {swapDate !== undefined && <SwapSheet date={swapDate} onClose={closeSwapSheet} />}
-    </>
+    </Screen>
   );
 }

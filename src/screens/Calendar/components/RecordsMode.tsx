@@ -4,13 +4,14 @@ import { NoSubjectsState } from "../../../components/NoSubjectsState";
 import { Text } from "../../../components/UI/Text";
 import { shiftMonth, type IsoDate } from "../../../domain/dates";
 import { groupHolidayRuns } from "../../../domain/schedule/holidayRuns";
-import { useAppData } from "../../../hooks/useStore";
+import { useAppData, useToday } from "../../../hooks/useStore";
 import { ActivityCard } from "./ActivityCard";
 import { HolidayList } from "./HolidayList";
 import { MonthGrid } from "./MonthGrid";
 
 export function RecordsMode({ month }: { month: IsoDate }): ReactNode {
   const { subjects, holidays } = useAppData();
+  const today = useToday();
   const [selection, setSelection] = useState<DaySelection | null>(null);
   const holidayRuns = groupHolidayRuns(holidays).filter(
     (run) => run.endDate >= month && run.startDate < shiftMonth(month, 1),
@@ -22,7 +23,7 @@ export function RecordsMode({ month }: { month: IsoDate }): ReactNode {
     );
   return (
     <>
-      <MonthGrid key={month} month={month} onSelect={setSelection} />
+      <MonthGrid key={month + today} month={month} onSelect={setSelection} />
       <Text variant="caption" color="muted" align="center">
         P present · A absent · C cancelled · E extra{"\n"}Dashed: unmarked · Hatched: holiday
       </Text>

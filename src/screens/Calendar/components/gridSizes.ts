@@ -1,6 +1,5 @@
 export const CELL_SIZE = 46;
 export const CELL_PADDING = 2;
-export const HEADER_HEIGHT = 48;
 
 /** Cells have a fixed size, so their text can grow only this far. */
 export const MAX_GRID_FONT_SCALE = 1.15;

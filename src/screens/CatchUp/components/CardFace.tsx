@@ -11,7 +11,7 @@ import { getShortName } from "../../../domain/subjects/names";
 import { useIsShortScreen } from "../../../hooks/useLayoutSize";
 import { useSubjectSummary } from "../../../hooks/useStore";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
-import { formatShare, formatStatusLine } from "../../../utils/attendanceText";
+import { formatBaselineNote, formatShare, formatStatusLine } from "../../../utils/attendanceText";
 import { applyOpacity } from "../../../utils/colors";
 import { formatIsoDate } from "../../../utils/dateText";
 import { joinDetails } from "../../../utils/lists";
@@ -24,6 +24,7 @@ export function CardFace({ occurrence }: { occurrence: Occurrence }): ReactNode 
   const summary = useSubjectSummary(occurrence.subjectId);
   if (!summary) return null;
   const { subject } = summary;
+  const baselineNote = formatBaselineNote(subject, occurrence.date);
 
   return (
     <LinearGradient
@@ -53,11 +54,12 @@ export function CardFace({ occurrence }: { occurrence: Occurrence }): ReactNode 
         </Text>
       </Column>
       {!isCompact && <Meter summary={summary} />}
-      <Text variant="caption" color="muted">
-        {joinDetails(
-          summary.held > 0 && `Now ${formatShare(summary, summary.target)}`,
-          formatStatusLine(summary, { isBrief: isCompact }),
-        )}
+      <Text variant="caption" color={baselineNote ? "warning" : "muted"}>
+        {baselineNote ??
+          joinDetails(
+            summary.held > 0 && `Now ${formatShare(summary, summary.target)}`,
+            formatStatusLine(summary, { isBrief: isCompact }),
+          )}
       </Text>
     </LinearGradient>
   );

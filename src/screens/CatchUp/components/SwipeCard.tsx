@@ -17,6 +17,9 @@ import { createStyleHook, usePalette } from "../../../hooks/usePalette";
 import { createGlow } from "../../../utils/colors";
 
 const SWIPE_DISTANCE = 90;
+const FLICK_DISTANCE = 60;
+/** In points a second. */
+const FLICK_SPEED = 800;
 const EXIT_DISTANCE = 600;
 const EXIT_DURATION_MS = 160;
 const DEGREES_PER_POINT = 0.06;
@@ -24,7 +27,7 @@ const DEGREES_PER_POINT = 0.06;
 const STAMP_POSITIONS = {
   present: { alignItems: "flex-start" },
   absent: { alignItems: "flex-end" },
-  cancelled: { alignItems: "center", justifyContent: "flex-end" },
+  cancelled: { alignItems: "center", justifyContent: "flex-end", paddingBottom: "28%" },
 } as const;
 
 interface DragOffset {
@@ -32,11 +35,11 @@ interface DragOffset {
   y: SharedValue<number>;
 }
 
-/** The status that a drag points at, and how far towards it the card has travelled. */
+/** The status that a drag points at, and how far towards it the card has travelled: 0 if downward. */
 function classifyDrag(x: number, y: number): { status: Status; distance: number } {
   "worklet";
   if (-y > Math.abs(x)) return { status: "cancelled", distance: -y };
-  return { status: x > 0 ? "present" : "absent", distance: Math.abs(x) };
+  return { status: x > 0 ? "present" : "absent", distance: y > Math.abs(x) ? 0 : Math.abs(x) };
 }
 
 interface SwipeCardProps {
@@ -73,9 +76,11 @@ export function SwipeCard({ onSwipe, children }: SwipeCardProps): ReactNode {
       x.set(translationX);
       y.set(translationY);
     })
-    .onEnd(({ translationX, translationY }, isSuccess) => {
+    .onEnd(({ translationX, translationY, velocityX, velocityY }, isSuccess) => {
       const { status, distance } = classifyDrag(translationX, translationY);
-      if (!isSuccess || distance < SWIPE_DISTANCE) {
+      const flick = classifyDrag(velocityX, velocityY);
+      const isFlick = flick.status === status && flick.distance >= FLICK_SPEED;
+      if (!isSuccess || distance < (isFlick ? FLICK_DISTANCE : SWIPE_DISTANCE)) {
         resetPosition();
         return;
       }

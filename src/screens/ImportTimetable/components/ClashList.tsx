@@ -9,8 +9,8 @@ import { formatSlotStart } from "../../../utils/importText";
 export function ClashList({ clashes }: { clashes: readonly Clash[] }): ReactNode {
   const { formatTime } = useTimeFormat();
   const sentences = clashes.map(
-    ({ subjectName, slot, keptSubjectName }) =>
-      `${subjectName} on ${formatSlotStart(slot, formatTime)} clashes with your ${keptSubjectName}`,
+    ({ subjectName, slot, otherSubjectName }) =>
+      `${subjectName} on ${formatSlotStart(slot, formatTime)} clashes with ${otherSubjectName}`,
   );
 
   if (sentences.length === 0) return null;

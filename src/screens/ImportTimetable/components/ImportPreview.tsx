@@ -4,20 +4,24 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { Banner } from "../../../components/UI/Banner";
 import { Button } from "../../../components/UI/Button";
+import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { SegmentedControl } from "../../../components/UI/SegmentedControl";
 import { createSharedGridEntries } from "../../../components/WeekGrid/entries";
 import { WeekGridCard } from "../../../components/WeekGrid/WeekGridCard";
 import type { SharedTimetable } from "../../../domain/codes/sharedTimetable";
+import { getWeekday } from "../../../domain/dates";
 import { applyImport, createImportOptions } from "../../../domain/importing/apply";
 import { listClashes } from "../../../domain/importing/clashes";
 import { compareTimetable, listRemovals } from "../../../domain/importing/compare";
 import { listBatches } from "../../../domain/schedule/batches";
 import { isInBatch } from "../../../domain/schedule/schedule";
+import { isSetupComplete } from "../../../domain/semester/initialData";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useDraft } from "../../../hooks/useDraft";
-import { useFinishImport } from "../../../hooks/useFinishImport";
+import { useIsShortScreen } from "../../../hooks/useLayoutSize";
 import { useActions, useAppData, useNow } from "../../../hooks/useStore";
 import { createImportActions } from "../../../state/actions/importing";
+import { formatRelativeDate } from "../../../utils/dateText";
 import { formatImportAction } from "../../../utils/importText";
 import { BatchQuestion } from "./BatchQuestion";
 import { ClashList } from "./ClashList";
@@ -25,7 +29,7 @@ import { DateOptions } from "./DateOptions";
 import { RemovalList } from "./RemovalList";
 import { SubjectComparisons } from "./SubjectComparisons";
 
-const GRID_ROW_HEIGHT = 30;
+const GRID_ROW_HEIGHTS = { short: 20, tall: 28 };
 
 const MODE_CHOICES = [
   { value: "merge", label: "Merge with mine" },
@@ -43,16 +47,26 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
   // A snapshot, so that the preview does not turn into "nothing to change" while it closes.
   const [data] = useState(useAppData());
   const { importTimetable } = useActions(createImportActions);
-  const finishImport = useFinishImport();
+  const isShortScreen = useIsShortScreen();
   const scrollRef = useRef<ScrollView>(null);
-  const { draft: options, updateDraft: updateOptions } = useDraft(
-    createImportOptions(data, now.date),
-  );
-
   const comparisons = compareTimetable(data, timetable);
+  const { draft: options, updateDraft: updateOptions } = useDraft(() => {
+    const duplicates = comparisons.filter(
+      (comparison) => comparison.kind === "new" && comparison.probableDuplicate,
+    );
+    return {
+      ...createImportOptions(data, now.date),
+      excludedNames: duplicates.map(({ shared }) => shared.name),
+    };
+  });
+
   const accepted = comparisons.filter(({ shared }) => !options.excludedNames.includes(shared.name));
   const removals = options.mode === "replace" ? listRemovals(data, timetable) : [];
-  const hasChanges = applyImport(data, timetable, options, now) !== data;
+  const importedData = applyImport(data, timetable, options, now);
+  const hasChanges = importedData !== data;
+  const changes = accepted.flatMap((comparison) =>
+    comparison.kind === "new" ? [] : comparison.changes,
+  );
 
   const batches = listBatches(accepted.flatMap(({ shared }) => shared.slots));
   const [isBatchAnswered, setIsBatchAnswered] = useState(batches.includes(options.batch));
@@ -73,21 +87,24 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
     const subjectIds = importTimetable(timetable, options);
     if (!subjectIds) return;
     const hasDates = options.includesCalendar && timetable.calendar !== null;
-    if (subjectIds.length > 0) navigation.replace("PortalNumbers", { subjectIds, hasDates });
-    else finishImport({ hasDates });
+    if (!isSetupComplete(data)) navigation.replace("Setup", { hasDates });
+    else if (subjectIds.length > 0) navigation.replace("PortalNumbers", { subjectIds });
+    else navigation.popTo("Tabs", { screen: "Subjects" });
   }
 
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<ScreenHeader title={`Import ${timetable.title || "timetable"}`} onBack={onBack} />}
-      footer={
-        hasChanges ? (
-          <Button label={actionLabel} onPress={submitImport} />
-        ) : (
-          <Button variant="tonal" label="Done" onPress={navigation.goBack} />
-        )
+      header={
+        <ScreenHeader
+          title={`Import ${timetable.title || "timetable"}`}
+          subtitle={
+            hasChanges ? `Starts: ${formatRelativeDate(options.startDate, now.date)}` : undefined
+          }
+          onBack={onBack}
+        />
       }
+      footer={<Button label={hasChanges ? actionLabel : "Done"} onPress={submitImport} />}
     >
       {!hasChanges && comparisons.every(({ kind }) => kind === "same") && (
         <Banner
@@ -110,13 +127,15 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
         />
       )}
       <WeekGridCard
-        entries={createSharedGridEntries(
-          timetable,
-          (subject, slot) =>
-            options.excludedNames.includes(subject.name) || !isInBatch(slot, options.batch),
-        )}
-        getRowHeight={() => GRID_ROW_HEIGHT}
+        entries={createSharedGridEntries(timetable, (subject, slot) => ({
+          isFaint: options.excludedNames.includes(subject.name) || !isInBatch(slot, options.batch),
+          isHighlighted: changes.some(
+            (change) => change.kind !== "removed" && change.after === slot,
+          ),
+        }))}
+        getRowHeight={() => (isShortScreen ? GRID_ROW_HEIGHTS.short : GRID_ROW_HEIGHTS.tall)}
       />
+      <ClashList clashes={listClashes(data, importedData)} />
       {data.subjects.length > 0 && (
         <SegmentedControl
           label="Import mode"
@@ -132,13 +151,19 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
         excludedNames={options.excludedNames}
         onChange={(excludedNames) => updateOptions({ excludedNames })}
       />
-      <ClashList clashes={listClashes(data, timetable, options)} />
+
       <DateOptions
         data={data}
         calendar={timetable.calendar}
         options={options}
         onChange={updateOptions}
       />
+      {getWeekday(options.startDate) !== 1 &&
+        changes.some(
+          (change) => change.kind === "changed" && change.before.weekday !== change.after.weekday,
+        ) && (
+          <InlineMessage text="A class that moves to another day mid-week can fall twice in that week, or not at all. Start on a Monday to avoid that." />
+        )}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { SPACE } from "../../../constants/tokens";
 import type { SubjectComparison } from "../../../domain/importing/compare";
 import type { Session } from "../../../domain/schema";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
-import { describeSlotChange } from "../../../utils/importText";
+import { describeSlotChanges, formatSubjectDays } from "../../../utils/importText";
 import { formatCount } from "../../../utils/plurals";
 
 const REPLACE_CHOICES = [
@@ -54,13 +54,11 @@ export function SubjectComparisons({
           </Text>
         </Row>
         <Column role="list">
-          {changes
-            .flatMap((change) => describeSlotChange(change, formatTime))
-            .map((sentence, index) => (
-              <Text key={index} role="listitem" variant="label">
-                {sentence}
-              </Text>
-            ))}
+          {describeSlotChanges(changes, formatTime).map((sentence, index) => (
+            <Text key={index} role="listitem" variant="label">
+              {sentence}
+            </Text>
+          ))}
         </Column>
         {recordCount > 0 && (
           <InlineMessage
@@ -78,8 +76,9 @@ export function SubjectComparisons({
     );
   }
 
-  function renderUnchangedSubject({ kind, shared }: SubjectComparison): ReactNode {
-    if (kind === "same") {
+  function renderUnchangedSubject(comparison: SubjectComparison): ReactNode {
+    const { shared } = comparison;
+    if (comparison.kind !== "new") {
       return (
         <Row key={shared.name} gap="md" style={styles.sameRow}>
           <ColorDot color={shared.color} />
@@ -97,6 +96,11 @@ export function SubjectComparisons({
         key={shared.name}
         role="checkbox"
         title={shared.name}
+        detail={
+          comparison.probableDuplicate
+            ? `Looks like your ${comparison.probableDuplicate.name}`
+            : formatSubjectDays(shared)
+        }
         leading={<ColorDot color={shared.color} />}
         badge={
           <Text variant="captionStrong" color="success">

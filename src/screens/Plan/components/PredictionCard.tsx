@@ -8,20 +8,16 @@ import { Icon } from "../../../components/UI/Icon";
 import { Row } from "../../../components/UI/Layout";
 import { Text } from "../../../components/UI/Text";
 import type { SubjectPrediction } from "../../../domain/planning/predictor";
-import {
-  formatFraction,
-  formatShare,
-  formatShortfall,
-  formatStatusLine,
-} from "../../../utils/attendanceText";
+import { formatFraction, formatShare, formatStatusLine } from "../../../utils/attendanceText";
 import { joinDetails } from "../../../utils/lists";
+import { formatRecoveryLimit } from "../../../utils/planningText";
 import { formatWeightedCount } from "../../../utils/plurals";
 import { ShareChange } from "./ShareChange";
 
 export function PredictionCard({ prediction }: { prediction: SubjectPrediction }): ReactNode {
   const { subject, current, target, zone, missedPeriods, withPerfectLeadUp } = prediction;
   return (
-    <Card accessible role="group" testID={`prediction-${subject.name}`} gap="xs">
+    <Card accessible role="group" testID={`prediction-${subject.name}`}>
       <Row wrap justify="flex-end" style={styles.tight}>
         <View style={styles.title}>
           <SubjectTitle subject={subject} />
@@ -42,10 +38,7 @@ export function PredictionCard({ prediction }: { prediction: SubjectPrediction }
         <Row gap="xs" align="flex-start">
           <Icon name="flag" size={16} color="danger" />
           <Text variant="captionStrong" color="danger" fill>
-            {joinDetails(
-              `Below target (${target}%)`,
-              formatShortfall(prediction, prediction.remainingPeriods),
-            )}
+            {joinDetails(`Below target (${target}%)`, formatRecoveryLimit(prediction))}
           </Text>
         </Row>
       )}

@@ -1,18 +1,24 @@
 import type { ReactNode } from "react";
 import { ZONE_APPEARANCE } from "../../../components/appearance";
-import { DateField } from "../../../components/DateField";
+import { Percentage } from "../../../components/Percentage";
+import { SubjectTitle } from "../../../components/SubjectTitle";
 import { Banner } from "../../../components/UI/Banner";
+import { Card } from "../../../components/UI/Card";
 import { ChipGroup } from "../../../components/UI/ChipGroup";
+import { EmptyState } from "../../../components/UI/EmptyState";
 import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { Column, Row } from "../../../components/UI/Layout";
+import { Text } from "../../../components/UI/Text";
+import { UnmarkedWarning } from "../../../components/UnmarkedWarning";
+import { listUnmarked } from "../../../domain/attendance/unmarked";
 import { countDaysBetween, getLatestDate, type DateRange } from "../../../domain/dates";
 import { predictAbsence } from "../../../domain/planning/predictor";
 import { getPresetRange, type RangePreset } from "../../../domain/planning/presets";
-import { useAppData, useToday } from "../../../hooks/useStore";
+import { useAppData, useNow } from "../../../hooks/useStore";
 import { formatExclusions, formatVerdict } from "../../../utils/planningText";
 import { formatClassCount, formatCount } from "../../../utils/plurals";
 import { PredictionCard } from "./PredictionCard";
-import { UnmarkedWarning } from "./UnmarkedWarning";
+import { RangeFields } from "./RangeFields";
 
 const PRESET_CHOICES = [
   { value: "tomorrow", label: "Tomorrow" },
@@ -27,41 +33,34 @@ interface PredictorProps {
 
 export function Predictor({ selection, onChange }: PredictorProps): ReactNode {
   const data = useAppData();
-  const today = useToday();
-  const selectedRange =
-    typeof selection === "string" ? getPresetRange(selection, data, today) : selection;
-  // A range picked earlier can have begun since, and a later start moves the end with it.
-  const startDate = getLatestDate(selectedRange.startDate, today);
-  const endDate = getLatestDate(selectedRange.endDate, startDate);
+  const now = useNow();
+  if (now.date > data.semester.endDate) {
+    return (
+      <EmptyState
+        icon="airplane"
+        title="The semester is over"
+        message="There is nothing left to miss. Start a new semester in Settings to plan again."
+      />
+    );
+  }
 
-  const prediction = predictAbsence(data, { startDate, endDate }, today);
-  const isHarmful =
-    prediction.missedClassCount > 0 && prediction.subjects.some(({ zone }) => zone === "below");
-  const { icon, color } = ZONE_APPEARANCE[isHarmful ? "below" : "safe"];
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  const selectedRange =
+    typeof selection === "string" ? getPresetRange(selection, data, now.date) : selection;
+  // A range picked earlier can have begun, or ended, since.
+  const range = {
+    startDate: getLatestDate(selectedRange.startDate, now.date),
+    endDate: getLatestDate(selectedRange.endDate, now.date),
+  };
+  const prediction = predictAbsence(data, range, now);
+  const { icon, color } =
+    ZONE_APPEARANCE[prediction.subjects.some(({ zone }) => zone === "below") ? "below" : "safe"];
+  const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
   const exclusions = formatExclusions(prediction);
 
   return (
     <>
-      <Column gap="sm">
-        <Row align="flex-start">
-          <DateField
-            fill
-            label="From"
-            dateStyle="shortWithWeekday"
-            value={startDate}
-            minDate={today}
-            onChange={(date) => onChange({ startDate: date, endDate })}
-          />
-          <DateField
-            fill
-            label="To"
-            dateStyle="shortWithWeekday"
-            value={endDate}
-            minDate={startDate}
-            onChange={(date) => onChange({ startDate, endDate: date })}
-          />
-        </Row>
+      <Column gap="xs">
+        <RangeFields value={range} onChange={onChange} />
         <ChipGroup
           label="Quick ranges"
           isLabelHidden
@@ -69,18 +68,31 @@ export function Predictor({ selection, onChange }: PredictorProps): ReactNode {
           value={selection}
           onChange={onChange}
         />
+        <Banner
+          icon={icon}
+          color={color}
+          title={formatVerdict(prediction)}
+          message={`You would miss ${formatClassCount(prediction.missedClassCount)} over ${formatCount(dayCount, "day")}.`}
+        />
       </Column>
-      <Banner
-        icon={icon}
-        color={color}
-        title={formatVerdict(prediction)}
-        message={`You would miss ${formatClassCount(prediction.missedClassCount)} over ${formatCount(dayCount, "day")}.`}
-      />
       {exclusions !== null && <InlineMessage text={exclusions} />}
-      <UnmarkedWarning />
+      <UnmarkedWarning count={listUnmarked(data, now).length} />
       {prediction.subjects.map((subjectPrediction) => (
         <PredictionCard key={subjectPrediction.subject.id} prediction={subjectPrediction} />
       ))}
+      {prediction.unaffectedSubjects.length > 0 && (
+        <Card>
+          <Text role="heading" variant="overline" color="muted">
+            No classes on these days
+          </Text>
+          {prediction.unaffectedSubjects.map((summary) => (
+            <Row key={summary.subject.id}>
+              <SubjectTitle fill subject={summary.subject} />
+              <Percentage summary={summary} />
+            </Row>
+          ))}
+        </Card>
+      )}
     </>
   );
 }

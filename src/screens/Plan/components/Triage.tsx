@@ -4,16 +4,19 @@ import { NoClassesState } from "../../../components/NoClassesState";
 import { SubjectTitle } from "../../../components/SubjectTitle";
 import { Card } from "../../../components/UI/Card";
 import { EmptyState } from "../../../components/UI/EmptyState";
+import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { Row } from "../../../components/UI/Layout";
 import { Stepper } from "../../../components/UI/Stepper";
 import { Text } from "../../../components/UI/Text";
+import { UnmarkedWarning } from "../../../components/UnmarkedWarning";
+import { listUnmarked } from "../../../domain/attendance/unmarked";
 import { triageClasses } from "../../../domain/planning/triage";
 import { getOccurrencesOn } from "../../../domain/schedule/occurrences";
 import { getSubject } from "../../../domain/subjects/lookup";
-import { useAppData, useToday } from "../../../hooks/useStore";
+import { doRangesOverlap } from "../../../domain/times";
+import { useAppData, useNow } from "../../../hooks/useStore";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
 import { TriageCard } from "./TriageCard";
-import { UnmarkedWarning } from "./UnmarkedWarning";
 
 interface TriageProps {
   attendableCount: number;
@@ -22,11 +25,15 @@ interface TriageProps {
 
 export function Triage({ attendableCount, onChange }: TriageProps): ReactNode {
   const data = useAppData();
-  const today = useToday();
+  const now = useNow();
   const { formatTime } = useTimeFormat();
-  const occurrences = getOccurrencesOn(data, today);
+  const occurrences = getOccurrencesOn(data, now.date);
   const sessions = occurrences.flatMap(({ session }) => session ?? []);
-  const entries = triageClasses(data, today, attendableCount);
+  const entries = triageClasses(data, now, attendableCount);
+  const protectedClasses = entries.slice(0, attendableCount).map(({ occurrence }) => occurrence);
+  const hasClash = protectedClasses.some((occurrence, index) =>
+    protectedClasses.slice(0, index).some((other) => doRangesOverlap(occurrence, other)),
+  );
   if (occurrences.length === 0) return <NoClassesState />;
 
   return (
@@ -50,7 +57,15 @@ export function Triage({ attendableCount, onChange }: TriageProps): ReactNode {
               onChange={onChange}
             />
           </Card>
-          <UnmarkedWarning />
+          <UnmarkedWarning
+            count={listUnmarked(data, now).filter(({ date }) => date < now.date).length}
+          />
+          {hasClash && (
+            <InlineMessage
+              tone="warning"
+              text="Two of the classes to protect are at the same time. The higher one matters more."
+            />
+          )}
         </>
       )}
       {entries.map((entry) => (

@@ -9,9 +9,8 @@ import { Row } from "../../../components/UI/Layout";
 import { Text } from "../../../components/UI/Text";
 import { RADIUS, SPACE } from "../../../constants/tokens";
 import type { TriageEntry } from "../../../domain/planning/triage";
-import { hasEnded } from "../../../domain/schedule/occurrences";
 import { usePalette } from "../../../hooks/usePalette";
-import { useActions, useNow } from "../../../hooks/useStore";
+import { useActions } from "../../../hooks/useStore";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
 import { createMarkingActions } from "../../../state/actions/marking";
 import { formatShare } from "../../../utils/attendanceText";
@@ -27,7 +26,6 @@ const VERDICT_APPEARANCE = {
 
 export function TriageCard({ entry }: { entry: TriageEntry }): ReactNode {
   const palette = usePalette();
-  const now = useNow();
   const { formatRange } = useTimeFormat();
   const { markClass } = useActions(createMarkingActions);
   const { occurrence, current, ifMissed, endOfDay } = entry;
@@ -51,9 +49,9 @@ export function TriageCard({ entry }: { entry: TriageEntry }): ReactNode {
         </Text>
       </Row>
       <SubjectTitle subject={current.subject} />
-      <Row>
-        <Text variant="caption" color="muted" fill>
-          If you miss it
+      <Row wrap gap="xxs" justify="space-between">
+        <Text variant="caption" color="muted">
+          If you miss it (target {current.target}%)
         </Text>
         <ShareChange before={current} after={ifMissed} />
       </Row>
@@ -62,7 +60,7 @@ export function TriageCard({ entry }: { entry: TriageEntry }): ReactNode {
           text={`It meets more than once today. This plan ends the day at ${formatShare(endOfDay, endOfDay.target)}.`}
         />
       )}
-      {hasEnded(occurrence, now) && (
+      {entry.isOver && (
         <>
           <InlineMessage icon="time-outline" text="This class has ended. How did it go?" />
           <StatusButtons onSelect={(status) => markClass(occurrence, status)} />

@@ -6,6 +6,7 @@ import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { Row } from "../../../components/UI/Layout";
 import type { DecodedBackup } from "../../../domain/codes/backupCode";
 import { isSetupComplete } from "../../../domain/semester/initialData";
+import { updateProfile } from "../../../domain/semester/settings";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useActions, useAppData, useStoreValue } from "../../../hooks/useStore";
 import { createArchiveActions } from "../../../state/actions/archive";
@@ -24,7 +25,9 @@ export function RestorePreview({ backup, onBack }: RestorePreviewProps): ReactNo
   const hasOwnData = isSetupComplete(replacedData) || replacedData.subjects.length > 0;
 
   function confirmRestore(): void {
-    restoreBackup(backup.data);
+    const { name, photoUri } = data.profile;
+    const keepsPhoto = !backup.isComplete && backup.data.profile.name === name;
+    restoreBackup(keepsPhoto ? updateProfile(backup.data, { photoUri }) : backup.data);
     // Before setup there are no tabs to return to: the navigator replaces its screens by itself.
     if (isSetupComplete(data)) navigation.popTo("Tabs", { screen: "Subjects" });
   }
@@ -46,13 +49,13 @@ export function RestorePreview({ backup, onBack }: RestorePreviewProps): ReactNo
           text="Everything on this phone is replaced. You can undo it until your next change."
         />
       )}
+      {!backup.isComplete && (
+        <InlineMessage text="This QR has every record, but no photo or edit times. The text code and the file have those too." />
+      )}
       <Row align="stretch">
         <ContentsCard title="Backup" data={backup.data} />
         {hasOwnData && <ContentsCard title="This phone" data={replacedData} />}
       </Row>
-      {!backup.isComplete && (
-        <InlineMessage text="This QR has every record, but no photo or edit times. The text code and the file have those too." />
-      )}
     </Screen>
   );
 }

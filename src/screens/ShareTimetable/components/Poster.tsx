@@ -18,7 +18,11 @@ export const POSTER_SIZE = { width: 1080, height: 1920 };
 const DESIGN_WIDTH = 360;
 const CONTENT_WIDTH = 324;
 const GRID_HEIGHT = 150;
-const STEPS = ["Open Leeway", "Tap Import timetable", "Scan this, or tap Choose a picture"];
+const STEPS = [
+  "Open Leeway",
+  "Tap Import, at the start or in Settings",
+  "Scan this, or tap Choose a picture",
+];
 
 interface PosterProps {
   width: number;
@@ -74,7 +78,7 @@ export function Poster({ width, title, timetable, code }: PosterProps): ReactNod
         <QrCode code={code} size={CONTENT_WIDTH * scale} />
         <Row justify="space-between">
           {STEPS.map((step, index) => (
-            <Row key={step} style={{ gap: 5 * scale, width: (80 + 22 * index) * scale }}>
+            <Row key={step} style={{ gap: 5 * scale, width: (index === 0 ? 66 : 120) * scale }}>
               <PosterText variant="figure" color="primary" size={22 * scale}>
                 {index + 1}
               </PosterText>

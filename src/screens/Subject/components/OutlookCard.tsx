@@ -3,18 +3,14 @@ import { Meter } from "../../../components/Meter";
 import { Percentage } from "../../../components/Percentage";
 import { StatusLine } from "../../../components/StatusLine";
 import { Card } from "../../../components/UI/Card";
-import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { Row } from "../../../components/UI/Layout";
 import { Text } from "../../../components/UI/Text";
+import { UnmarkedWarning } from "../../../components/UnmarkedWarning";
+import { computeOutlooks } from "../../../domain/attendance/outlook";
 import type { SubjectSummary } from "../../../domain/attendance/summary";
-import { countRemainingPeriods, listUnmarked } from "../../../domain/attendance/unmarked";
+import { listUnmarked } from "../../../domain/attendance/unmarked";
 import { useAppData, useNow } from "../../../hooks/useStore";
-import {
-  formatFraction,
-  formatMissBudget,
-  formatShortfall,
-  formatUnmarkedWarning,
-} from "../../../utils/attendanceText";
+import { formatFraction, formatMissBudget, formatShortfall } from "../../../utils/attendanceText";
 import { formatIsoDate } from "../../../utils/dateText";
 import { joinDetails, joinSentences } from "../../../utils/lists";
 import { formatWeightedCount } from "../../../utils/plurals";
@@ -23,12 +19,11 @@ export function OutlookCard({ summary }: { summary: SubjectSummary }): ReactNode
   const data = useAppData();
   const now = useNow();
   const { id, baseAttended, baseHeld, baseAsOf } = summary.subject;
-  const remainingCount = countRemainingPeriods(data, now.date).get(id);
+  const outlook = computeOutlooks(data, now.date).get(id);
   const unmarkedCount = listUnmarked(data, now).filter(
     (occurrence) => occurrence.subjectId === id,
   ).length;
-  const outlook =
-    formatShortfall(summary, remainingCount) ?? formatMissBudget(summary, remainingCount);
+  const forecast = formatShortfall(summary, outlook) ?? formatMissBudget(summary, outlook);
 
   return (
     <Card testID="subject-summary">
@@ -38,12 +33,11 @@ export function OutlookCard({ summary }: { summary: SubjectSummary }): ReactNode
       </Row>
       <Meter summary={summary} />
       <StatusLine summary={summary} />
-      {outlook !== null && <Text variant="label">{outlook}</Text>}
+      {forecast !== null && <Text variant="label">{forecast}</Text>}
       <Text variant="caption" color="muted">
         {joinDetails(
           `Danger line ${summary.target}%`,
-          remainingCount !== undefined &&
-            `${formatWeightedCount(remainingCount, summary.isWeighted)} left`,
+          outlook && `${formatWeightedCount(outlook.remainingPeriods, summary.isWeighted)} left`,
           baseHeld > 0 &&
             joinSentences(
               `Includes ${baseAttended} of ${baseHeld} from the portal`,
@@ -51,9 +45,7 @@ export function OutlookCard({ summary }: { summary: SubjectSummary }): ReactNode
             ),
         )}
       </Text>
-      {unmarkedCount > 0 && (
-        <InlineMessage tone="warning" text={formatUnmarkedWarning(unmarkedCount)} />
-      )}
+      <UnmarkedWarning count={unmarkedCount} />
     </Card>
   );
 }

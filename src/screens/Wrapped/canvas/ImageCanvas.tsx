@@ -6,7 +6,7 @@ import { CanvasContext } from "./context";
 import { IMAGE_SIZES, type ImageFormat } from "./dimensions";
 
 /** Story apps lay their own controls over the top and bottom of a tall image. */
-const VERTICAL_PADDINGS = { story: 34, square: 14 };
+const VERTICAL_PADDINGS = { story: 50, square: 14 };
 
 interface ImageCanvasProps {
   width: number;

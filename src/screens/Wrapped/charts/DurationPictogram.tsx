@@ -5,8 +5,8 @@ import { findDurationEquivalent } from "../../../utils/wrapped/durationText";
 import { getFeaturedMinutes } from "../../../utils/wrapped/pageText";
 import { CanvasText } from "../canvas/CanvasText";
 import { useCanvas, type ChartProps } from "../canvas/context";
-import { Emblem } from "../canvas/Emblem";
 import { Entrance } from "../canvas/Entrance";
+import { IconEmblem } from "./IconEmblem";
 
 const MAX_ICON_COUNT = 48;
 const NOTE_HEIGHT = 28;
@@ -16,14 +16,7 @@ const FILL_DURATION_MS = 1_200;
 export function DurationPictogram({ statistics, width, height }: ChartProps): ReactNode {
   const { scale, accent } = useCanvas();
   const equivalent = findDurationEquivalent(getFeaturedMinutes(statistics));
-  if (!equivalent) {
-    const size = Math.min(height, 0.7 * width);
-    return (
-      <Emblem size={size}>
-        <Icon name="hourglass" size={size / 2} hexColor={accent} />
-      </Emblem>
-    );
-  }
+  if (!equivalent) return <IconEmblem icon="hourglass" width={width} height={height} />;
 
   const iconCount = Math.min(equivalent.count, MAX_ICON_COUNT);
   const columnCount = Math.ceil(Math.sqrt((iconCount * 4) / 3));

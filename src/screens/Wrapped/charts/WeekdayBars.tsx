@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { Column, Row } from "../../../components/UI/Layout";
 import { STORY_COLORS } from "../../../constants/storyThemes";
-import { EMPTY_TALLY, getPlotPercentage } from "../../../domain/attendance/tally";
+import { compareShares, EMPTY_TALLY, getPlotPercentage } from "../../../domain/attendance/tally";
 import { getWorkingWeek } from "../../../domain/schedule/weekLayout";
 import { formatShare } from "../../../utils/attendanceText";
 import { formatWeekday } from "../../../utils/dateText";
 import { CanvasText } from "../canvas/CanvasText";
 import { useCanvas, type ChartProps } from "../canvas/context";
 import { Entrance } from "../canvas/Entrance";
+import { IconEmblem } from "./IconEmblem";
 
 const LABELS_HEIGHT = 60;
 const MAX_BAR_HEIGHT = 230;
@@ -19,6 +20,10 @@ export function WeekdayBars({
   height,
 }: ChartProps): ReactNode {
   const { scale, accent } = useCanvas();
+  if (!bestDay) return <IconEmblem icon="search" width={width} height={height} />;
+
+  // Without figures, the bars are relative to the best day so that their height gives nothing away.
+  const fullHeightPercentage = privacy.hidesPercentage ? getPlotPercentage(bestDay) : 100;
   const week = getWorkingWeek(weekdays.map((tally) => tally.weekday));
   const trackHeight = Math.max(0, Math.min(height - LABELS_HEIGHT * scale, MAX_BAR_HEIGHT * scale));
   const labelSize = week.length > 6 ? 12 : 14;
@@ -48,9 +53,12 @@ export function WeekdayBars({
                 effect="growUp"
                 delayMs={400 + 90 * index}
                 style={{
-                  height: `${getPlotPercentage(tally)}%`,
+                  height: (trackHeight * getPlotPercentage(tally)) / fullHeightPercentage,
                   borderRadius,
-                  backgroundColor: tally === bestDay ? accent : STORY_COLORS.inactive,
+                  backgroundColor:
+                    tally.held > 0 && compareShares(tally, bestDay) === 0
+                      ? accent
+                      : STORY_COLORS.inactive,
                 }}
               />
             </Column>

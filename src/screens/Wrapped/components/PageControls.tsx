@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "../../../components/UI/Icon";
 import { IconButton } from "../../../components/UI/IconButton";
-import { Row } from "../../../components/UI/Layout";
+import { Column, Row } from "../../../components/UI/Layout";
 import { Text } from "../../../components/UI/Text";
 import { Touchable } from "../../../components/UI/Touchable";
 import { STORY_COLORS } from "../../../constants/storyThemes";
@@ -24,18 +24,10 @@ interface PageControlsProps {
 export function PageControls({ playback, unmarked }: PageControlsProps): ReactNode {
   const { pageIndex, hasScreenReader, turnPage, setIsSharingPage } = playback;
   const isCard = pageIndex === CARD_PAGE_INDEX;
-  const showsUnmarked = pageIndex === 0 && unmarked.count > 0;
+  const showsUnmarked = (pageIndex === 0 || isCard) && unmarked.count > 0;
 
   return (
-    <Row wrap justify="center">
-      {hasScreenReader && (
-        <IconButton
-          icon="chevron-back"
-          label="Previous"
-          isDisabled={pageIndex === 0}
-          onPress={() => turnPage(-1)}
-        />
-      )}
+    <Column gap="xs" align="center">
       {showsUnmarked &&
         (unmarked.onPress ? (
           <PillButton
@@ -46,22 +38,32 @@ export function PageControls({ playback, unmarked }: PageControlsProps): ReactNo
         ) : (
           <Text variant="label">{unmarked.count} left unmarked</Text>
         ))}
-      {!isCard && (
-        <PillButton
-          icon="share-outline"
-          label="Share this"
-          onPress={() => setIsSharingPage(true)}
-        />
-      )}
-      {hasScreenReader && (
-        <IconButton
-          icon="chevron-forward"
-          label="Next"
-          isDisabled={isCard}
-          onPress={() => turnPage(1)}
-        />
-      )}
-    </Row>
+      <Row>
+        {hasScreenReader && (
+          <IconButton
+            icon="chevron-back"
+            label="Previous"
+            isDisabled={pageIndex === 0}
+            onPress={() => turnPage(-1)}
+          />
+        )}
+        {!isCard && (
+          <PillButton
+            icon="share-outline"
+            label="Share this"
+            onPress={() => setIsSharingPage(true)}
+          />
+        )}
+        {hasScreenReader && (
+          <IconButton
+            icon="chevron-forward"
+            label="Next"
+            isDisabled={isCard}
+            onPress={() => turnPage(1)}
+          />
+        )}
+      </Row>
+    </Column>
   );
 }
 

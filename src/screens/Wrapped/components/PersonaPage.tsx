@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { Character } from "../../../components/Character";
 import { Column, Row } from "../../../components/UI/Layout";
 import { STORY_COLORS } from "../../../constants/storyThemes";
-import { RADIUS } from "../../../constants/tokens";
 import { PERSONAS } from "../../../domain/wrapped/persona";
 import { getPersonaText } from "../../../utils/wrapped/pageText";
+import { PERSONA_TEXTS } from "../../../utils/wrapped/personaText";
 import { CanvasText } from "../canvas/CanvasText";
 import { useCanvas, type ChartProps, type StoryContent } from "../canvas/context";
 import { Emblem } from "../canvas/Emblem";
@@ -43,12 +43,17 @@ export function PersonaPage({ statistics, privacy }: StoryContent): ReactNode {
           {PERSONAS.map((persona) => (
             <Column
               key={persona}
+              fill
+              align="center"
               style={[
-                { padding: 8 * scale, borderWidth: 2 * scale },
+                { paddingVertical: 6 * scale, borderRadius: 14 * scale },
                 persona === statistics.persona ? styles.ownLevel : styles.otherLevel,
               ]}
             >
               <Character persona={persona} size={42 * scale} />
+              <CanvasText variant="strong" size={11}>
+                {PERSONA_TEXTS[persona].name}
+              </CanvasText>
             </Column>
           ))}
         </Row>
@@ -83,11 +88,7 @@ function CharacterReveal({ statistics, width, height }: ChartProps): ReactNode {
 
 const styles = StyleSheet.create({
   levels: { gap: 0 },
-  ownLevel: {
-    borderRadius: RADIUS.pill,
-    borderColor: STORY_COLORS.text,
-    backgroundColor: STORY_COLORS.panel,
-  },
-  otherLevel: { opacity: 0.5, borderColor: "transparent" },
+  ownLevel: { backgroundColor: STORY_COLORS.panel },
+  otherLevel: { opacity: 0.6 },
   questionMark: { justifyContent: "center" },
 });

@@ -8,7 +8,7 @@ import { PALETTES } from "../../../constants/palettes";
 import { SPACE } from "../../../constants/tokens";
 import type { WrappedStatistics } from "../../../domain/wrapped/statistics";
 import { PaletteContext } from "../../../hooks/contexts";
-import { NOTHING_HIDDEN } from "../../../utils/wrapped/privacy";
+import { useStoreValue } from "../../../hooks/useStore";
 import { PAGE_WIDTH, type ImageFormat } from "../canvas/dimensions";
 import { ImageCanvas } from "../canvas/ImageCanvas";
 import { Wordmark } from "../canvas/Wordmark";
@@ -35,7 +35,8 @@ interface StoryPlayerProps {
 export function StoryPlayer({ statistics, unmarked }: StoryPlayerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const playback = usePlayback();
-  const [privacy, setPrivacy] = useState(NOTHING_HIDDEN);
+  const privacy = useStoreValue((state) => state.wrappedPrivacy);
+  const setPrivacy = useStoreValue((state) => state.setWrappedPrivacy);
   const [cardFormat, setCardFormat] = useState<ImageFormat>("story");
   const { pageIndex, previousPageIndex, isSharingPage } = playback;
   const theme = getPageTheme(pageIndex, statistics.persona);

@@ -13,21 +13,24 @@ import { ImageCanvas } from "../canvas/ImageCanvas";
 import { Wordmark } from "../canvas/Wordmark";
 import { ChartArea } from "../charts/ChartArea";
 
+const NAME_WIDTH = 265;
 const TILE_TEXT_WIDTH = 134;
 
 const FORMAT_SIZES = {
   story: {
-    gap: 10,
-    title: 40,
+    gap: 8,
+    photo: 42,
+    title: 38,
     tagline: 15,
-    percentage: 44,
+    percentage: 40,
     tileValue: 18,
-    tilePadding: 9,
+    tilePadding: 7,
     highlight: 13,
     wordmark: 16,
   },
   square: {
     gap: 6,
+    photo: 32,
     title: 26,
     tagline: 11.5,
     percentage: 32,
@@ -53,19 +56,7 @@ export function SummaryCard({ format, width, statistics, privacy }: SummaryCardP
   return (
     <ImageCanvas width={width} designWidth={CARD_WIDTH} format={format} theme={theme}>
       <Column fill style={{ gap: sizes.gap * scale, paddingHorizontal: 20 * scale }}>
-        <Row justify="center" style={{ gap: 8 * scale }}>
-          {photoUri !== null && (
-            <Image
-              aria-label="Your photo"
-              fadeDuration={0}
-              source={{ uri: photoUri }}
-              style={{ width: 28 * scale, height: 28 * scale, borderRadius: 14 * scale }}
-            />
-          )}
-          <CanvasText variant="overline" size={10.5} isCentered style={styles.shrink}>
-            {text.byline}
-          </CanvasText>
-        </Row>
+        <Byline text={text} photoUri={photoUri} photoSize={sizes.photo} />
         <Column fill style={[{ gap: 6 * scale }, format === "square" && styles.sideBySide]}>
           <ChartArea chart={CharacterEmblem} statistics={statistics} privacy={privacy} />
           <Headline text={text} format={format} />
@@ -81,13 +72,69 @@ export function SummaryCard({ format, width, statistics, privacy }: SummaryCardP
           </CanvasText>
         )}
         {text.highlight !== undefined && (
-          <CanvasText variant="strong" size={sizes.highlight} color={theme.accent} isCentered>
-            {text.highlight}
-          </CanvasText>
+          <Column
+            style={[
+              styles.badge,
+              {
+                paddingHorizontal: 12 * scale,
+                paddingVertical: 3 * scale,
+                borderRadius: 12 * scale,
+                backgroundColor: theme.accent,
+              },
+            ]}
+          >
+            <CanvasText
+              variant="display"
+              size={sizes.highlight}
+              color={STORY_COLORS.ink}
+              isCentered
+            >
+              {text.highlight}
+            </CanvasText>
+          </Column>
         )}
         <Wordmark size={sizes.wordmark} />
       </Column>
     </ImageCanvas>
+  );
+}
+
+interface BylineProps {
+  text: CardText;
+  photoUri: string | null;
+  photoSize: number;
+}
+
+function Byline({ text, photoUri, photoSize }: BylineProps): ReactNode {
+  const { scale } = useCanvas();
+  const side = photoSize * scale;
+  return (
+    <Row justify="center" style={{ gap: 8 * scale }}>
+      {photoUri !== null && (
+        <Image
+          aria-label="Your photo"
+          fadeDuration={0}
+          source={{ uri: photoUri }}
+          style={{ width: side, height: side, borderRadius: side / 2 }}
+        />
+      )}
+      <Column align={photoUri ? "flex-start" : "center"} style={styles.shrink}>
+        {text.name !== undefined && (
+          <CanvasText
+            variant="display"
+            size={Math.max(
+              10,
+              fitFontSize(text.name, { width: NAME_WIDTH, maxFontSize: 0.45 * photoSize }),
+            )}
+          >
+            {text.name}
+          </CanvasText>
+        )}
+        <CanvasText variant="overline" size={9.5}>
+          {text.months}
+        </CanvasText>
+      </Column>
+    </Row>
   );
 }
 
@@ -161,6 +208,7 @@ function Tile({ tile, format }: { tile: CardTile; format: ImageFormat }): ReactN
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
+  badge: { alignSelf: "center" },
   sideBySide: { flexDirection: "row" },
   tile: { flexGrow: 1, flexBasis: "40%", backgroundColor: STORY_COLORS.panel },
 });
