@@ -35,9 +35,7 @@ export const browserDevice = {
     uses24HourFormat: () => !readDevSettings().uses12HourFormat,
   },
   scanner: {
-    CameraPreview: createDeferredComponent(async () => ({
-      default: (await loadScanner()).CameraPreview,
-    })),
+    CameraPreview: createDeferredComponent(async () => (await loadScanner()).CameraPreview),
     requestPermission: async () =>
       readDevSettings().deniesCamera ? "denied" : (await loadScanner()).requestPermission(),
     scanImage: async (uri) => (await loadScanner()).scanImage(uri),

@@ -13,7 +13,7 @@ export async function launchStore(storage, clock = createFixedClock()) {
   return store;
 }
 
-/** Memory storage settles in microtasks, so one macrotask completes every queued save. */
+/** Saves start on earlier timers, and memory storage settles in microtasks. */
 export function waitForSaves() {
-  return new Promise((resolve) => setImmediate(resolve));
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }

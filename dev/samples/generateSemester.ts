@@ -2,7 +2,7 @@ import { markOccurrences } from "../../src/domain/attendance/marking";
 import { groupBy, sortBy } from "../../src/domain/collections";
 import { getWeekStart, shiftDate, type IsoDate } from "../../src/domain/dates";
 import { listBatches } from "../../src/domain/schedule/batches";
-import { listOccurrences, type Occurrence } from "../../src/domain/schedule/occurrences";
+import { listUnrecorded, type Occurrence } from "../../src/domain/schedule/occurrences";
 import { addSlot } from "../../src/domain/schedule/slotEdits";
 import type { AppData, Status } from "../../src/domain/schema";
 import { createInitialData } from "../../src/domain/semester/initialData";
@@ -83,7 +83,7 @@ export function addHistory(
 ): AppData {
   const random = createRandom(seed);
   const subjectBiases = new Map(data.subjects.map((subject) => [subject.id, random() * 0.25]));
-  const occurrences = listOccurrences(data, data.semester.startDate, lastDate);
+  const occurrences = listUnrecorded(data, data.semester.startDate, lastDate);
   const held = occurrences.filter(() => random() >= cancelledShare);
   const ranked = sortBy(held, ({ subjectId }) => random() + (subjectBiases.get(subjectId) ?? 0));
   const statuses = new Map<Occurrence, Status>(

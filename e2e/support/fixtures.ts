@@ -101,17 +101,20 @@ export async function setVisibility(page: Page, visibilityState: "hidden" | "vis
   }, visibilityState);
 }
 
-export function readCollection(page: Page, name: string) {
-  return page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `leeway:${name}`);
-}
-
+/** Reads after a timer, so that a save that the app has already queued is included. */
 export function readStorage(page: Page) {
-  return page.evaluate(() => ({ ...localStorage }));
+  return page.evaluate(
+    () => new Promise((resolve) => setTimeout(() => resolve({ ...localStorage }))),
+  );
 }
 
 export async function readAppData(page: Page) {
-  const entries = await Promise.all(
-    COLLECTION_NAMES.map(async (name) => [name, await readCollection(page, name)]),
+  const storage = await readStorage(page);
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [name, JSON.parse(storage[`leeway:${name}`])]),
   );
-  return Object.fromEntries(entries);
+}
+
+export async function readCollection(page: Page, name: string) {
+  return (await readAppData(page))[name];
 }

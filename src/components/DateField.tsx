@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useToday } from "../hooks/useStore";
 import { formatIsoDate, formatRelativeDate, type DateStyle } from "../utils/dateText";
-import { createDeferredComponent } from "./createDeferredComponent";
 import type { DatePickerOptions } from "./Modals/DatePickerSheet";
+import { DatePickerSheet } from "./Modals/DatePickerSheet";
 import { DateButton } from "./UI/DateButton";
 import { InlineMessage } from "./UI/InlineMessage";
 import { Column } from "./UI/Layout";
-
-const DatePickerSheet = createDeferredComponent(() => import("./Modals/DatePickerSheet"));
 
 interface DateFieldProps extends DatePickerOptions {
   label: string;

@@ -15,7 +15,7 @@ import { Column } from "./UI/Layout";
 import { Text } from "./UI/Text";
 import { Touchable } from "./UI/Touchable";
 
-export default function WrappedBanner(): ReactNode {
+export function WrappedBanner(): ReactNode {
   const navigation = useAppNavigation();
   const semester = useStoreValue((state) => state.data.semester);
   const isOpen = isWrappedOpen(semester, useToday());

@@ -51,7 +51,9 @@ export function createSaveQueue(storage: KeyValueStorage, loadResult: LoadResult
   }
 
   return (data) => {
-    const save = queue.then(() => writeData(data));
+    // Serialising a large collection takes a frame or more, so the change is drawn first.
+    const nextTask = new Promise((resolve) => setTimeout(resolve, 0));
+    const save = Promise.all([queue, nextTask]).then(() => writeData(data));
     queue = save.catch(() => undefined);
     return save;
   };

@@ -43,14 +43,27 @@ export function updateById<Item extends { id: string }>(
   return items.map((item) => (item.id === id ? { ...item, ...changes } : item));
 }
 
+interface Cache<Input, Output> {
+  get(input: Input): Output | undefined;
+  set(input: Input, output: Output): unknown;
+}
+
+export function memoize<Input, Output>(
+  compute: (input: Input) => Output,
+  cache: Cache<Input, Output> = new Map(),
+): (input: Input) => Output {
+  return (input) => {
+    const cached = cache.get(input);
+    if (cached !== undefined) return cached;
+    const output = compute(input);
+    cache.set(input, output);
+    return output;
+  };
+}
+
 /** Caches by argument identity, which is sound because app data is never mutated. */
 export function memoizeByReference<Input extends object, Output>(
   compute: (input: Input) => Output,
 ): (input: Input) => Output {
-  const cache = new WeakMap<Input, Output>();
-  return (input) => {
-    const output = cache.get(input) ?? compute(input);
-    cache.set(input, output);
-    return output;
-  };
+  return memoize(compute, new WeakMap());
 }

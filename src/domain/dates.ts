@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
-import { getISODay } from "date-fns/getISODay";
+import { memoize } from "./collections";
 
 /** `YYYY-MM-DD` on the wall clock. String order is chronological order. */
 export type IsoDate = string;
@@ -32,8 +32,23 @@ export function toIsoDate(date: Date): IsoDate {
   return formatISO(date, { representation: "date" });
 }
 
+// The schedule is walked day by day, so conversions to and from day numbers are cached.
+const EPOCH_MONDAY = "1900-01-01";
+const toDayNumber = memoize((date: IsoDate) =>
+  differenceInCalendarDays(parseIsoDate(date), parseIsoDate(EPOCH_MONDAY)),
+);
+const fromDayNumber = memoize((dayNumber: number) =>
+  toIsoDate(addDays(parseIsoDate(EPOCH_MONDAY), dayNumber)),
+);
+
+/** False for a well-formed date that the calendar lacks, such as 30 February. */
+export function isExistingDate(date: IsoDate): boolean {
+  const dayNumber = toDayNumber(date);
+  return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === date;
+}
+
 export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(parseIsoDate(date), dayCount));
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 export function shiftMonth(date: IsoDate, monthCount: number): IsoDate {
@@ -42,7 +57,7 @@ export function shiftMonth(date: IsoDate, monthCount: number): IsoDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate));
+  return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
 /** Both bounds are inclusive. Empty when `endDate` is before `startDate`. */
@@ -52,7 +67,7 @@ export function listDates(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
 }
 
 export function getWeekday(date: IsoDate): Weekday {
-  return getISODay(parseIsoDate(date)) as Weekday;
+  return ((toDayNumber(date) % 7) + 1) as Weekday;
 }
 
 /** The Monday on or before `date`. */

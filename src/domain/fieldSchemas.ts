@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { LIMITS } from "../constants/limits";
-import { getDayOfMonth, parseIsoDate, WEEKDAYS } from "./dates";
+import { isExistingDate, WEEKDAYS } from "./dates";
 
 // Storage, codes and forms all validate with these, so the messages are written for the student.
 
@@ -23,8 +23,7 @@ export const DateSchema = v.pipe(
   // Within this range, any two dates are close enough for a code's day offsets.
   v.minValue("1970-01-01"),
   v.maxValue("2199-12-31"),
-  // The pattern alone accepts 30 February.
-  v.check((date) => parseIsoDate(date).getDate() === getDayOfMonth(date)),
+  v.check(isExistingDate),
 );
 
 export const TimeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));

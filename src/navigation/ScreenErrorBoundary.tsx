@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from "react";
-import Crash from "../screens/Crash";
+import { Crash } from "../screens/Crash";
 
 interface BoundaryState {
   hasError: boolean;

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { Activity, createContext, useContext, type ReactNode } from "react";
-import Today from "../screens/Today";
+import * as deferred from "../screens/deferred";
+import { Today } from "../screens/Today";
 import type { TabRoutes } from "../types/routes";
 import { useCatchUpOnResume } from "./automaticCatchUp";
-import * as screens from "./deferredScreens";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { TabBar } from "./TabBar";
 
@@ -24,10 +24,10 @@ export function Tabs(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={Today} />
-      <Tab.Screen name="Subjects" component={screens.Subjects} />
-      <Tab.Screen name="Calendar" component={screens.Calendar} />
-      <Tab.Screen name="Plan" component={screens.Plan} />
-      <Tab.Screen name="Settings" component={screens.Settings} />
+      <Tab.Screen name="Subjects" component={deferred.Subjects} />
+      <Tab.Screen name="Calendar" component={deferred.Calendar} />
+      <Tab.Screen name="Plan" component={deferred.Plan} />
+      <Tab.Screen name="Settings" component={deferred.Settings} />
     </Tab.Navigator>
   );
 }

@@ -12,7 +12,7 @@ import { Sheet } from "./Sheet";
 const PRESENTATION_DELAY_MS = 300;
 
 /** Asks for the date of each undated baseline whose subject has just gained past classes. */
-export default function BaselineDateSheet({ subjectIds }: { subjectIds: string[] }): ReactNode {
+export function BaselineDateSheet({ subjectIds }: { subjectIds: string[] }): ReactNode {
   const { subjects } = useAppData();
   const { saveBaselines } = useActions(createBaselineActions);
   const dismissPrompt = useStoreValue((state) => state.dismissBaselinePrompt);

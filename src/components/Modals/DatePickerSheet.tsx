@@ -18,7 +18,7 @@ interface DatePickerSheetProps extends DatePickerOptions {
   onClose: () => void;
 }
 
-export default function DatePickerSheet({
+export function DatePickerSheet({
   title,
   value,
   onChange,

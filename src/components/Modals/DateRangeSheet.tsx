@@ -14,7 +14,7 @@ interface DateRangeSheetProps {
   onClose: () => void;
 }
 
-export default function DateRangeSheet({
+export function DateRangeSheet({
   title,
   value,
   minDate,

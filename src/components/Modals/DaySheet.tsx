@@ -18,7 +18,7 @@ import { SubjectTitle } from "../SubjectTitle";
 import { Banner } from "../UI/Banner";
 import { Button } from "../UI/Button";
 import { Text } from "../UI/Text";
-import ExtraClassSheet from "./ExtraClassSheet";
+import { ExtraClassSheet } from "./ExtraClassSheet";
 import { Sheet } from "./Sheet";
 import { SWAP_BUTTON_LABEL, SwapSheet } from "./SwapSheet";
 

@@ -25,7 +25,7 @@ interface ExtraClassSheetProps {
   onClose: () => void;
 }
 
-export default function ExtraClassSheet({
+export function ExtraClassSheet({
   date,
   subjectId,
   session,

@@ -6,6 +6,7 @@ import type { Weekday } from "../../domain/dates";
 import { computeWeekLayout } from "../../domain/schedule/weekLayout";
 import { toClockTime, type ClockTime } from "../../domain/times";
 import { createStyleHook } from "../../hooks/usePalette";
+import { useIsFirstRender } from "../../hooks/useProgressiveRender";
 import { useTimeFormat } from "../../hooks/useTimeFormat";
 import { formatWeekday } from "../../utils/dateText";
 import { estimateTextWidth } from "../../utils/textWidth";
@@ -41,6 +42,7 @@ export function WeekGrid({
   interaction,
 }: WeekGridProps): ReactNode {
   const styles = useStyles();
+  const isFirstRender = useIsFirstRender();
   const timeFormat = useTimeFormat();
   const { hours, days } = computeWeekLayout(entries, { skipEmptyHours: !interaction });
   const rowStarts = hours.map((hour) => toClockTime(hour * 60));
@@ -70,6 +72,7 @@ export function WeekGrid({
       </View>
       <View style={{ height: rowHeight * hours.length }}>
         {interaction &&
+          !isFirstRender &&
           rowStarts.map((start) => (
             // Hidden from screen readers, for which "Add class" does the same with far fewer stops.
             <Touchable

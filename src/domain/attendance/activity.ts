@@ -1,4 +1,4 @@
-import { sortBy } from "../collections";
+import { memoizeByReference, sortBy } from "../collections";
 import { countWeeks, getWeekStart, listDates, shiftDate, type IsoDate } from "../dates";
 import { getSessionsOn } from "../schedule/occurrences";
 import { findHoliday } from "../schedule/schedule";
@@ -37,16 +37,17 @@ export interface Streaks {
   longest: number;
 }
 
+// The status orders simultaneous classes, so that the order of marking cannot change a streak.
+const sortChronologically = memoizeByReference((sessions: readonly Session[]) =>
+  sortBy(sessions, ({ date, start, status }) => date + start + status),
+);
+
 /** A streak is classes attended in a row. Only an absence ends it. */
 export function computeStreaks(sessions: readonly Session[], today?: IsoDate): Streaks {
   let run = 0;
   let current = 0;
   let longest = 0;
-  // The status orders simultaneous classes, so that the order of marking cannot change the result.
-  for (const { date, status } of sortBy(
-    sessions,
-    ({ date, start, status }) => date + start + status,
-  )) {
+  for (const { date, status } of sortChronologically(sessions)) {
     if (status === "absent") run = 0;
     if (status === "present") run += 1;
     if (today === undefined || date <= today) current = run;

@@ -1,6 +1,6 @@
 import { updateById } from "../collections";
 import { shiftDate, toIsoDate, type IsoDate } from "../dates";
-import { hasEnded, listOccurrences, sumWeightsBySubject } from "../schedule/occurrences";
+import { hasEnded, listUnrecorded, sumWeightsBySubject } from "../schedule/occurrences";
 import type { AppData, Session, Subject } from "../schema";
 import type { DateTime } from "../times";
 import { tallySessions } from "./tally";
@@ -49,15 +49,14 @@ export function setBaselines(data: AppData, updates: readonly BaselineUpdate[]):
 export function hasClassHistory(data: AppData, subjectId: string, now: DateTime): boolean {
   return (
     data.sessions.some((session) => session.subjectId === subjectId) ||
-    listOccurrences(data, data.semester.startDate, now.date).some(
+    listUnrecorded(data, data.semester.startDate, now.date).some(
       (occurrence) => occurrence.subjectId === subjectId && hasEnded(occurrence, now),
     )
   );
 }
 
 function countUnmarkedBefore(data: AppData, today: IsoDate): Map<string, number> {
-  const occurrences = listOccurrences(data, data.semester.startDate, shiftDate(today, -1));
-  return sumWeightsBySubject(occurrences.filter((occurrence) => !occurrence.session));
+  return sumWeightsBySubject(listUnrecorded(data, data.semester.startDate, shiftDate(today, -1)));
 }
 
 /** Ids of the subjects with an undated baseline that gained past classes from a timetable change. */

@@ -1,5 +1,5 @@
 import { getEarliestDate, getLatestDate, type IsoDate } from "../dates";
-import { hasEnded, listOccurrences, type Occurrence } from "../schedule/occurrences";
+import { hasEnded, listUnrecorded, type Occurrence } from "../schedule/occurrences";
 import type { AppData } from "../schema";
 import { getSubject } from "../subjects/lookup";
 import type { DateTime } from "../times";
@@ -7,8 +7,8 @@ import { isInBaseline } from "./baseline";
 
 /** Classes in the range that no figure counts yet: without a session, and outside the baseline. */
 export function listUncounted(data: AppData, startDate: IsoDate, endDate: IsoDate): Occurrence[] {
-  return listOccurrences(data, startDate, endDate).filter(
-    ({ session, subjectId, date }) => !session && !isInBaseline(getSubject(data, subjectId), date),
+  return listUnrecorded(data, startDate, endDate).filter(
+    ({ subjectId, date }) => !isInBaseline(getSubject(data, subjectId), date),
   );
 }
 

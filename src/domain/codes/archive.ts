@@ -1,24 +1,34 @@
 import * as v from "valibot";
-import { decodeBody, encodeBody } from "./compression";
-import { packSemester, unpackSemester } from "./packedSemester";
 import type { AppData, ArchivedSemester, Profile } from "../schema";
+import { decodeCode, encodeCode } from "./frame";
+import { unpackSemester, type PackedSemester } from "./packedSemester";
 
-const ArchiveBodySchema = v.strictTuple([v.array(v.unknown()), v.array(v.unknown())]);
+// A past semester is stored in a backup's frame. Its checksum shows damage without unpacking it.
 
-export function createArchivedSemester(id: string, data: AppData): ArchivedSemester {
-  const { content, editTimes } = packSemester(data);
-  return { id, packed: encodeBody([content, editTimes]) };
+const PayloadSchema = v.strictTuple([v.array(v.unknown()), v.nullable(v.array(v.unknown()))]);
+
+function parsePayload(payload: unknown): PackedSemester {
+  const [content, editTimes] = v.parse(PayloadSchema, payload);
+  return { content, editTimes };
 }
 
-/** The past semester as app data, under the student's current profile. Null if it is damaged. */
+export function createArchivedSemester(
+  id: string,
+  { content, editTimes }: PackedSemester,
+): ArchivedSemester {
+  return { id, packed: encodeCode("backup", [content, editTimes]) };
+}
+
+/** Undefined if the semester is damaged. */
+export function readPackedSemester({ packed }: ArchivedSemester): PackedSemester | undefined {
+  return decodeCode("backup", packed, parsePayload).value;
+}
+
+/** The past semester as app data, under the student's current profile. Undefined if it is damaged. */
 export function openArchivedSemester(
   { packed }: ArchivedSemester,
   profile: Profile,
-): AppData | null {
-  try {
-    const [content, editTimes] = v.parse(ArchiveBodySchema, decodeBody(packed));
-    return unpackSemester({ content, editTimes }, profile);
-  } catch {
-    return null;
-  }
+): AppData | undefined {
+  return decodeCode("backup", packed, (payload) => unpackSemester(parsePayload(payload), profile))
+    .value;
 }

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { LIMITS } from "../../constants/limits";
 import type { AppData } from "../schema";
-import { createArchivedSemester, openArchivedSemester } from "./archive";
+import { createArchivedSemester, readPackedSemester } from "./archive";
 import { SizeLimitError } from "./compression";
 import { decodeCode, encodeCode, type DecodeResult } from "./frame";
 import { packSemester, unpackSemester } from "./packedSemester";
@@ -39,10 +39,8 @@ export interface DecodedBackup {
 function createBackupCodes(data: AppData): BackupCodes {
   const { name, theme, reminderEnabled, reminderTime, lastCatchUpDate, lastCatchUpTime, photoUri } =
     data.profile;
-  const pastSemesters = data.archive.flatMap(
-    (archived) => openArchivedSemester(archived, data.profile) ?? [],
-  );
-  const semesters = [data, ...pastSemesters].map(packSemester);
+  const pastSemesters = data.archive.flatMap((archived) => readPackedSemester(archived) ?? []);
+  const semesters = [packSemester(data), ...pastSemesters];
   const sections = [
     [name, theme, reminderEnabled, reminderTime, lastCatchUpDate, lastCatchUpTime],
     semesters.map((semester) => semester.content),
@@ -50,7 +48,8 @@ function createBackupCodes(data: AppData): BackupCodes {
   const lastSection = [photoUri, semesters.map((semester) => semester.editTimes)];
 
   const text = encodeCode("backup", [...sections, lastSection]);
-  const qr = [text, encodeCode("backup", sections)].find(getQrSettings) ?? null;
+  const qrCandidate = getQrSettings(text) ? text : encodeCode("backup", sections);
+  const qr = getQrSettings(qrCandidate) ? qrCandidate : null;
   return { text, qr, damagedSemesterCount: data.archive.length - pastSemesters.length };
 }
 
@@ -84,16 +83,17 @@ function parsePayload(payload: unknown): DecodedBackup {
     lastCatchUpDate,
     lastCatchUpTime,
   };
-  const unpackAt = (index: number): AppData =>
-    unpackSemester(
-      { content: getItemAt(contents, index), editTimes: editTimeLists[index] },
-      profile,
-    );
+  const packedSemesters = contents.map((content, index) => ({
+    content,
+    editTimes: editTimeLists[index] ?? null,
+  }));
 
-  const archive = contents
+  // Past semesters are unpacked only to validate them.
+  const semesters = packedSemesters.map((packed) => unpackSemester(packed, profile));
+  const archive = packedSemesters
     .slice(1)
-    .map((_, index) => createArchivedSemester(toId(index), unpackAt(index + 1)));
-  return { data: { ...unpackAt(0), archive }, isComplete: lastSection !== undefined };
+    .map((packed, index) => createArchivedSemester(toId(index), packed));
+  return { data: { ...getItemAt(semesters, 0), archive }, isComplete: lastSection !== undefined };
 }
 
 export function decodeBackup(text: string): DecodeResult<DecodedBackup> {

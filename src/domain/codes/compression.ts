@@ -16,7 +16,7 @@ function assertInflatedSize(byteCount: number): void {
 export function encodeBody(payload: unknown): string {
   const bytes = new TextEncoder().encode(JSON.stringify(payload));
   assertInflatedSize(bytes.length);
-  return fromByteArray(deflateRaw(bytes, { level: 9 })).replaceAll("=", "");
+  return fromByteArray(deflateRaw(bytes)).replaceAll("=", "");
 }
 
 /** Throws on a malformed body, and stops inflating as soon as the size limit is passed. */

@@ -32,7 +32,7 @@ const ContentSchema = v.strictTuple([
   SessionsSectionSchema,
 ]);
 
-const EditTimesSchema = v.optional(v.array(MinuteOffsetSchema));
+const EditTimesSchema = v.nullable(v.array(MinuteOffsetSchema));
 
 /** Edit times are apart from the content, so that a backup's QR code can leave them out. */
 export interface PackedSemester {

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { LIMITS } from "../../constants/limits";
-import { countDaysBetween, getWeekStart, listDates, shiftDate, type IsoDate } from "../dates";
+import { countDaysBetween, getWeekday, getWeekStart, shiftDate, type IsoDate } from "../dates";
 import type { AppData, Session, Slot, Subject } from "../schema";
 import {
   createTableSchema,
@@ -47,22 +47,15 @@ interface PackedSessions {
   orderedSessions: Session[];
 }
 
-/** Every date that a letter can stand for, from the Monday of the semester's first week. */
-function listLetterDates(startDate: IsoDate): IsoDate[] {
-  const firstMonday = getWeekStart(startDate);
-  return listDates(firstMonday, shiftDate(firstMonday, 7 * MAX_WEEK_COUNT - 1));
-}
-
 function matchesSlot(session: Session, slot: Slot): boolean {
-  return (["subjectId", "start", "end", "weight"] as const).every(
-    (key) => session[key] === slot[key],
+  return (
+    getWeekday(session.date) === slot.weekday &&
+    (["subjectId", "start", "end", "weight"] as const).every((key) => session[key] === slot[key])
   );
 }
 
 export function packSessions({ semester, subjects, slots, sessions }: AppData): PackedSessions {
-  const dayIndexes = new Map(
-    listLetterDates(semester.startDate).map((date, index) => [date, index]),
-  );
+  const firstMonday = getWeekStart(semester.startDate);
   // A session can name a slot that data recovery lost. Such ids get indexes past the last slot.
   const slotIds = [
     ...new Set([
@@ -77,14 +70,9 @@ export function packSessions({ semester, subjects, slots, sessions }: AppData): 
   for (const session of sessions) {
     const slotIndex = slotIndexes.get(session.slotId) ?? -1;
     const slot = slots[slotIndex];
-    const dayIndex = dayIndexes.get(session.date);
-    if (
-      slot &&
-      dayIndex !== undefined &&
-      (dayIndex % 7) + 1 === slot.weekday &&
-      matchesSlot(session, slot)
-    ) {
-      getItemAt(weeksBySlot, slotIndex)[Math.floor(dayIndex / 7)] = session;
+    const weekIndex = Math.floor(countDaysBetween(firstMonday, session.date) / 7);
+    if (slot && weekIndex >= 0 && weekIndex < MAX_WEEK_COUNT && matchesSlot(session, slot)) {
+      getItemAt(weeksBySlot, slotIndex)[weekIndex] = session;
     } else {
       irregularSessions.push(session);
     }
@@ -114,14 +102,14 @@ export function unpackSessions(
   [letterStrings, rows]: v.InferOutput<typeof SessionsSectionSchema>,
   { startDate, subjects, slots }: { startDate: IsoDate; subjects: Subject[]; slots: Slot[] },
 ): UnpackedSession[] {
-  const letterDates = listLetterDates(startDate);
+  const firstMonday = getWeekStart(startDate);
   const sessions: UnpackedSession[] = [];
 
   for (const [slotIndex, letters] of letterStrings.entries()) {
     const { id: slotId, subjectId, weekday, start, end, weight } = getItemAt(slots, slotIndex);
     for (const [weekIndex, letter] of [...letters].entries()) {
       if (letter === NO_SESSION_LETTER) continue;
-      const date = getItemAt(letterDates, 7 * weekIndex + weekday - 1);
+      const date = shiftDate(firstMonday, 7 * weekIndex + weekday - 1);
       const status = STATUSES_BY_LETTER[v.parse(LetterSchema, letter)];
       sessions.push({ subjectId, slotId, date, start, end, weight, status, isExtra: false });
     }

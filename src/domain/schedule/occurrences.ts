@@ -52,16 +52,19 @@ export function createRecordedOccurrence(data: AppData, session: Session): Occur
   return { key, subjectId, slotId, date, start, end, weight, room, block, session };
 }
 
+function listUnmarkedSlots(date: IsoDate, slots: Slot[], sessions: Session[]): Occurrence[] {
+  return slots
+    .filter((slot) => !sessions.some((session) => session.slotId === slot.id))
+    .map((slot) => createUnmarkedOccurrence(slot, date));
+}
+
 function mergeOccurrences(
   data: AppData,
   date: IsoDate,
   slots: Slot[],
   sessions: Session[],
 ): Occurrence[] {
-  const markedSlotIds = new Set(sessions.map((session) => session.slotId));
-  const unmarked = slots
-    .filter((slot) => !markedSlotIds.has(slot.id))
-    .map((slot) => createUnmarkedOccurrence(slot, date));
+  const unmarked = listUnmarkedSlots(date, slots, sessions);
   const recorded = sessions.map((session) => createRecordedOccurrence(data, session));
   return sortBy([...unmarked, ...recorded], ({ start, end, key }) => start + end + key);
 }
@@ -71,9 +74,11 @@ export function getOccurrencesOn(data: AppData, date: IsoDate): Occurrence[] {
   return mergeOccurrences(data, date, getScheduledSlots(data, date), getSessionsOn(data, date));
 }
 
-/** Both bounds are inclusive. */
-export function listOccurrences(data: AppData, startDate: IsoDate, endDate: IsoDate): Occurrence[] {
-  return listDates(startDate, endDate).flatMap((date) => getOccurrencesOn(data, date));
+/** The scheduled classes without a session, in time order. Both bounds are inclusive. */
+export function listUnrecorded(data: AppData, startDate: IsoDate, endDate: IsoDate): Occurrence[] {
+  return listDates(startDate, endDate).flatMap((date) =>
+    listUnmarkedSlots(date, getScheduledSlots(data, date), getSessionsOn(data, date)),
+  );
 }
 
 /**

@@ -1,7 +1,7 @@
-import { updateById } from "../collections";
+import { memoizeByReference, removeDuplicates, updateById } from "../collections";
 import { getLatestDate, shiftDate, type IsoDate } from "../dates";
 import { createIdGenerator } from "../ids";
-import type { AppData, Slot } from "../schema";
+import type { AppData, Session, Slot } from "../schema";
 import { rewindCatchUp } from "../semester/settings";
 import type { DateTime } from "../times";
 import {
@@ -45,6 +45,10 @@ function rewindIfBackdated(
   return firstDate < (previousFrom ?? startDate) ? rewindCatchUp(data, firstDate) : data;
 }
 
+const listReferencedSlotIds = memoizeByReference((sessions: Session[]) =>
+  removeDuplicates(sessions.map((session) => session.slotId)),
+);
+
 export function addSlot(
   data: AppData,
   subjectId: string,
@@ -54,7 +58,7 @@ export function addSlot(
   // Sessions can outlive their slot after data recovery, and must not attach to a new one.
   const generateId = createIdGenerator([
     ...data.slots.map((slot) => slot.id),
-    ...data.sessions.map((session) => session.slotId),
+    ...listReferencedSlotIds(data.sessions),
   ]);
   const from = clampFrom(fields.from, getMinimumFrom(data, { ...fields, subjectId }));
   const slot = { id: generateId(), subjectId, ...getSlotFields(fields), from, until: null };

@@ -1,5 +1,6 @@
 import { createArchivedSemester } from "../codes/archive";
 import { encodeBackup } from "../codes/backupCode";
+import { packSemester } from "../codes/packedSemester";
 import type { DateRange } from "../dates";
 import { RuleError } from "../errors";
 import { createIdGenerator } from "../ids";
@@ -13,7 +14,7 @@ export function startNewSemester(data: AppData, dates: DateRange): AppData {
   const archive =
     data.subjects.length === 0
       ? data.archive
-      : [...data.archive, createArchivedSemester(generateId(), data)];
+      : [...data.archive, createArchivedSemester(generateId(), packSemester(data))];
   const emptyData = { ...createInitialData(dates.startDate), profile: data.profile, archive };
   const updated = updateProfile(setSemesterDates(emptyData, dates), {
     lastCatchUpDate: dates.startDate,

@@ -13,7 +13,7 @@ import type { ScreenProps } from "../../types/routes";
 import { ContributionGrid } from "./components/ContributionGrid";
 import { ShadeLegend } from "./components/ShadeLegend";
 
-export default function Activity({ navigation }: ScreenProps<"Activity">): ReactNode {
+export function Activity({ navigation }: ScreenProps<"Activity">): ReactNode {
   const data = useAppData();
   const [openDate, setOpenDate] = useState<IsoDate | null>(null);
   const streaks = computeStreaks(data.sessions, useToday());

@@ -23,7 +23,7 @@ function describeQrContent({ text, qr }: BackupCodes): string {
   return "To fit, the QR leaves out your photo and the times of your edits. The text code and the file hold everything.";
 }
 
-export default function Backup({ navigation }: ScreenProps<"Backup">): ReactNode {
+export function Backup({ navigation }: ScreenProps<"Backup">): ReactNode {
   const data = useAppData();
   const today = useToday();
   const { saveTextFile } = useActions(createSharingActions);

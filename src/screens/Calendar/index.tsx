@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { createDeferredComponent } from "../../components/createDeferredComponent";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { IconButton } from "../../components/UI/IconButton";
@@ -8,16 +7,15 @@ import { SegmentedControl } from "../../components/UI/SegmentedControl";
 import { clampDate, getMonthStart, shiftMonth } from "../../domain/dates";
 import { useStoreValue } from "../../hooks/useStore";
 import { formatIsoDate } from "../../utils/dateText";
+import { HolidayMode } from "./components/HolidayMode";
 import { RecordsMode } from "./components/RecordsMode";
-
-const HolidayMode = createDeferredComponent(() => import("./components/HolidayMode"));
 
 const MODE_CHOICES = [
   { value: "records", label: "Attendance" },
   { value: "holidays", label: "Holidays" },
 ] as const;
 
-export default function Calendar(): ReactNode {
+export function Calendar(): ReactNode {
   const [mode, setMode] = useState<"records" | "holidays">("records");
   const currentMonth = useStoreValue(({ data: { semester }, now }) =>
     getMonthStart(clampDate(now.date, semester.startDate, semester.endDate)),

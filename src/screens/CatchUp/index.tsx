@@ -19,7 +19,7 @@ import { useDeck } from "./useDeck";
 
 const SWIPE_HINTS = ["← Absent", "↑ Cancelled", "Present →"];
 
-export default function CatchUp({ navigation, route }: ScreenProps<"CatchUp">): ReactNode {
+export function CatchUp({ navigation, route }: ScreenProps<"CatchUp">): ReactNode {
   const styles = useStyles();
   const { answeredCount, remainingCards, canUndo, submitAnswer, undoAnswer } = useDeck(
     route.params.scope,

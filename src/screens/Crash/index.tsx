@@ -8,7 +8,7 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useStoreValue } from "../../hooks/useStore";
 
 /** Shown in place of a screen that threw. */
-export default function Crash({ onRetry }: { onRetry: () => void }): ReactNode {
+export function Crash({ onRetry }: { onRetry: () => void }): ReactNode {
   const navigation = useAppNavigation();
   const canBackUp = useStoreValue((state) => isSetupComplete(state.data));
   return (

@@ -26,7 +26,7 @@ const STORED_NAME_LABELS: Record<StoredName, string> = {
   archive: "past semesters",
 };
 
-export default function DataRecovery({ navigation }: ScreenProps<"DataRecovery">): ReactNode {
+export function DataRecovery({ navigation }: ScreenProps<"DataRecovery">): ReactNode {
   const failedLoad = useStoreValue((state) => state.failedLoad);
   const { retryLoad, keepReadableData, resetData } = useActions(createRecoveryActions);
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);

@@ -4,7 +4,7 @@ import { useDecodedCode } from "../../components/CodeReader/useDecodedCode";
 import { decodeTimetable } from "../../domain/codes/timetableCode";
 import { ImportPreview } from "./components/ImportPreview";
 
-export default function ImportTimetable(): ReactNode {
+export function ImportTimetable(): ReactNode {
   const [timetable, setTimetable] = useDecodedCode(decodeTimetable);
   if (timetable)
     return <ImportPreview timetable={timetable} onBack={() => setTimetable(undefined)} />;

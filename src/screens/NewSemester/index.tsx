@@ -15,7 +15,7 @@ import { createArchiveActions } from "../../state/actions/archive";
 import type { ScreenProps } from "../../types/routes";
 import { formatIsoDate } from "../../utils/dateText";
 
-export default function NewSemester({ navigation }: ScreenProps<"NewSemester">): ReactNode {
+export function NewSemester({ navigation }: ScreenProps<"NewSemester">): ReactNode {
   const data = useAppData();
   const now = useNow();
   const { startSemester } = useActions(createArchiveActions);

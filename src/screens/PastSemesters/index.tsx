@@ -7,7 +7,7 @@ import { useAppData } from "../../hooks/useStore";
 import type { ScreenProps } from "../../types/routes";
 import { PastSemesterCard } from "./components/PastSemesterCard";
 
-export default function PastSemesters({ navigation }: ScreenProps<"PastSemesters">): ReactNode {
+export function PastSemesters({ navigation }: ScreenProps<"PastSemesters">): ReactNode {
   const { archive } = useAppData();
   return (
     <Screen

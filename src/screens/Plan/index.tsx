@@ -14,7 +14,7 @@ const TOOL_CHOICES = [
   { value: "triage", label: "Triage" },
 ] as const;
 
-export default function Plan(): ReactNode {
+export function Plan(): ReactNode {
   const hasSubjects = useStoreValue((state) => state.data.subjects.length > 0);
   const [tool, setTool] = useState<"predictor" | "triage">("predictor");
   const [rangeSelection, setRangeSelection] = useState<RangePreset | DateRange>("nextWeek");

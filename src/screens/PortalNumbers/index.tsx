@@ -21,17 +21,16 @@ import { summarizeSemester } from "../../domain/attendance/summary";
 import { shiftDate } from "../../domain/dates";
 import { parseTallyInput, type TallyInput } from "../../domain/input/numbers";
 import { useDraft } from "../../hooks/useDraft";
+import { useProgressiveItems } from "../../hooks/useProgressiveRender";
 import { useActions, useAppData, useNow } from "../../hooks/useStore";
 import { createBaselineActions } from "../../state/actions/baselines";
 import type { ScreenProps } from "../../types/routes";
 import { formatList } from "../../utils/lists";
 
+const VISIBLE_CARD_COUNT = 4;
 const EMPTY_INPUT: TallyInput = { attended: "", held: "" };
 
-export default function PortalNumbers({
-  navigation,
-  route,
-}: ScreenProps<"PortalNumbers">): ReactNode {
+export function PortalNumbers({ navigation, route }: ScreenProps<"PortalNumbers">): ReactNode {
   const { subjectIds } = route.params;
   const data = useAppData();
   const now = useNow();
@@ -64,6 +63,7 @@ export default function PortalNumbers({
   const summaries = summarizeSemester(setBaselines(data, updates)).subjects.filter(({ subject }) =>
     subjectIds.includes(subject.id),
   );
+  const renderedSummaries = useProgressiveItems(summaries, VISIBLE_CARD_COUNT);
 
   const isImportUndone = subjects.length === 0;
   useEffect(() => {
@@ -101,7 +101,7 @@ export default function PortalNumbers({
         Already had classes? Copy your college portal&apos;s numbers to see what you can miss.
       </Text>
       {needsDate && <BaselineDateField subjectIds={subjectIds} value={date} onChange={setDate} />}
-      {summaries.map((summary) => (
+      {renderedSummaries.map((summary) => (
         <Card key={summary.subject.id} role="group" aria-label={summary.subject.name}>
           <SubjectTitle subject={summary.subject} />
           <TallyFields

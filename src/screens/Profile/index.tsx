@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ProfileForm } from "../../components/ProfileForm";
 import type { ScreenProps } from "../../types/routes";
 
-export default function Profile({ navigation }: ScreenProps<"Profile">): ReactNode {
+export function Profile({ navigation }: ScreenProps<"Profile">): ReactNode {
   return (
     <ProfileForm
       title="Profile and semester"

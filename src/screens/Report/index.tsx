@@ -11,7 +11,7 @@ import { createSharingActions } from "../../state/actions/sharing";
 import type { ScreenProps } from "../../types/routes";
 import { formatReport } from "../../utils/reportText";
 
-export default function Report({ navigation, route }: ScreenProps<"Report">): ReactNode {
+export function Report({ navigation, route }: ScreenProps<"Report">): ReactNode {
   const data = useSemesterSnapshot(route.params?.archiveId);
   const report = formatReport(data, useNow(), { isArchived: route.params !== undefined });
   const { copyText, shareText } = useActions(createSharingActions);

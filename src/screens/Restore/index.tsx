@@ -4,7 +4,7 @@ import { useDecodedCode } from "../../components/CodeReader/useDecodedCode";
 import { decodeBackup } from "../../domain/codes/backupCode";
 import { RestorePreview } from "./components/RestorePreview";
 
-export default function Restore(): ReactNode {
+export function Restore(): ReactNode {
   const [backup, setBackup] = useDecodedCode(decodeBackup);
   if (backup) return <RestorePreview backup={backup} onBack={() => setBackup(undefined)} />;
   return (

@@ -7,7 +7,7 @@ import { IconTile } from "../../components/UI/IconTile";
 import { InlineMessage } from "../../components/UI/InlineMessage";
 import { ListRow } from "../../components/UI/ListRow";
 import { ToggleRow } from "../../components/UI/ToggleRow";
-import WrappedBanner from "../../components/WrappedBanner";
+import { WrappedBanner } from "../../components/WrappedBanner";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useActions, useAppData } from "../../hooks/useStore";
 import { createSettingsActions } from "../../state/actions/settings";
@@ -18,7 +18,7 @@ import { LinkRow } from "./components/LinkRow";
 import { ReminderRows } from "./components/ReminderRows";
 import { SettingsGroup } from "./components/SettingsGroup";
 
-export default function Settings(): ReactNode {
+export function Settings(): ReactNode {
   const navigation = useAppNavigation();
   const { profile, semester, archive } = useAppData();
   const { selectTheme } = useActions(createSettingsActions);

@@ -4,7 +4,7 @@ import { summarizeSemester } from "../../domain/attendance/summary";
 import { useAppData } from "../../hooks/useStore";
 import type { ScreenProps } from "../../types/routes";
 
-export default function Setup({ navigation, route }: ScreenProps<"Setup">): ReactNode {
+export function Setup({ navigation, route }: ScreenProps<"Setup">): ReactNode {
   const data = useAppData();
 
   function openSubjects(): void {

@@ -21,7 +21,7 @@ import { SubjectSelection } from "./components/SubjectSelection";
 const MESSAGE_INSTRUCTIONS =
   "Copy this whole message. In Leeway, tap Import (on the first screen or in Settings), then Paste.";
 
-export default function ShareTimetable({ navigation }: ScreenProps<"ShareTimetable">): ReactNode {
+export function ShareTimetable({ navigation }: ScreenProps<"ShareTimetable">): ReactNode {
   const data = useAppData();
   const isShortScreen = useIsShortScreen();
   const { shareText } = useActions(createSharingActions);

@@ -18,7 +18,7 @@ import { PortalSheet } from "./components/PortalSheet";
 import { RecordCalendar } from "./components/RecordCalendar";
 import { RecordRow } from "./components/RecordRow";
 
-export default function Subject({ navigation, route }: ScreenProps<"Subject">): ReactNode {
+export function Subject({ navigation, route }: ScreenProps<"Subject">): ReactNode {
   const { subjectId } = route.params;
   const data = useAppData();
   const summary = useSubjectSummary(subjectId);

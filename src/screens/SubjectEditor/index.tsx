@@ -19,10 +19,7 @@ import { ColorPicker } from "./components/ColorPicker";
 import { DeleteSubjectButton } from "./components/DeleteSubjectButton";
 import { WeeklyClasses } from "./components/WeeklyClasses";
 
-export default function SubjectEditor({
-  navigation,
-  route,
-}: ScreenProps<"SubjectEditor">): ReactNode {
+export function SubjectEditor({ navigation, route }: ScreenProps<"SubjectEditor">): ReactNode {
   const data = useAppData();
   const now = useNow();
   const { saveSubject } = useActions(createSubjectActions);

@@ -17,7 +17,7 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppData, useToday } from "../../hooks/useStore";
 import { OverallCard } from "./components/OverallCard";
 
-export default function Subjects(): ReactNode {
+export function Subjects(): ReactNode {
   const navigation = useAppNavigation();
   const data = useAppData();
   const outlooks = computeOutlooks(data, useToday());

@@ -39,7 +39,7 @@ function getHourHeight(slots: readonly Slot[]): number {
   return Math.min(HOUR_HEIGHT.max, Math.max(HOUR_HEIGHT.min, ...heights));
 }
 
-export default function Timetable({ navigation }: ScreenProps<"Timetable">): ReactNode {
+export function Timetable({ navigation }: ScreenProps<"Timetable">): ReactNode {
   const data = useAppData();
   const now = useNow();
   const { formatRange } = useTimeFormat();

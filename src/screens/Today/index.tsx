@@ -8,7 +8,7 @@ import { NextClassCard } from "./components/NextClassCard";
 import { SemesterPrompts } from "./components/SemesterPrompts";
 import { StatusChips } from "./components/StatusChips";
 
-export default function Today(): ReactNode {
+export function Today(): ReactNode {
   const hasSubjects = useStoreValue((state) => state.data.subjects.length > 0);
   return (
     <Screen isTab header={<GreetingHeader />}>

@@ -25,7 +25,7 @@ const ILLUSTRATION_SUMMARY: Summary = {
   isWeighted: false,
 };
 
-export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNode {
+export function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNode {
   const subjectCount = useStoreValue((state) => state.data.subjects.length);
   const isShortScreen = useIsShortScreen();
   return (

@@ -12,7 +12,7 @@ import { createSettingsActions } from "../../state/actions/settings";
 import type { ScreenProps } from "../../types/routes";
 import { StoryPlayer } from "./components/StoryPlayer";
 
-export default function Wrapped({ navigation, route }: ScreenProps<"Wrapped">): ReactNode {
+export function Wrapped({ navigation, route }: ScreenProps<"Wrapped">): ReactNode {
   const now = useNow();
   const data = useSemesterSnapshot(route.params?.archiveId);
   const { markWrappedSeen } = useActions(createSettingsActions);

@@ -7,8 +7,11 @@ import { MIN_TOUCH_SIZE, RADIUS } from "../../../constants/tokens";
 import type { ActivityDay } from "../../../domain/attendance/activity";
 import { getDayOfMonth, WEEKDAYS, type IsoDate } from "../../../domain/dates";
 import { createStyleHook, usePalette } from "../../../hooks/usePalette";
+import { useProgressiveItems } from "../../../hooks/useProgressiveRender";
 import { useToday } from "../../../hooks/useStore";
 import { formatIsoDate, formatWeekday } from "../../../utils/dateText";
+
+const VISIBLE_WEEK_COUNT = 11;
 
 interface ContributionGridProps {
   weeks: readonly ActivityDay[][];
@@ -20,6 +23,7 @@ export function ContributionGrid({ weeks, onPressDate }: ContributionGridProps):
   const styles = useStyles();
   const palette = usePalette();
   const today = useToday();
+  const renderedWeeks = useProgressiveItems(weeks, VISIBLE_WEEK_COUNT);
 
   function renderDay(day: ActivityDay): ReactNode {
     const { date, attended, held } = day;
@@ -55,7 +59,7 @@ export function ContributionGrid({ weeks, onPressDate }: ContributionGridProps):
           </Text>
         ))}
       </View>
-      {weeks.map((days, weekIndex) => {
+      {renderedWeeks.map((days, weekIndex) => {
         const labelledDay = days.find(
           (day) => day.isInSemester && (weekIndex === 0 || getDayOfMonth(day.date) === 1),
         );

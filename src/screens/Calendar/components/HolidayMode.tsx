@@ -35,7 +35,7 @@ interface HolidayModeProps {
   modeSwitch: ReactNode;
 }
 
-export default function HolidayMode({ month, header, modeSwitch }: HolidayModeProps): ReactNode {
+export function HolidayMode({ month, header, modeSwitch }: HolidayModeProps): ReactNode {
   const data = useAppData();
   const { saveHoliday } = useActions(createCalendarActions);
   const { mode, dates, selectDate, resetSelection } = useDateSelection();

@@ -4,6 +4,7 @@ import { NoSubjectsState } from "../../../components/NoSubjectsState";
 import { Text } from "../../../components/UI/Text";
 import { shiftMonth, type IsoDate } from "../../../domain/dates";
 import { groupHolidayRuns } from "../../../domain/schedule/holidayRuns";
+import { useIsFirstRender } from "../../../hooks/useProgressiveRender";
 import { useAppData, useToday } from "../../../hooks/useStore";
 import { ActivityCard } from "./ActivityCard";
 import { HolidayList } from "./HolidayList";
@@ -12,6 +13,7 @@ import { MonthGrid } from "./MonthGrid";
 export function RecordsMode({ month }: { month: IsoDate }): ReactNode {
   const { subjects, holidays } = useAppData();
   const today = useToday();
+  const isFirstRender = useIsFirstRender();
   const [selection, setSelection] = useState<DaySelection | null>(null);
   const holidayRuns = groupHolidayRuns(holidays).filter(
     (run) => run.endDate >= month && run.startDate < shiftMonth(month, 1),
@@ -28,7 +30,7 @@ export function RecordsMode({ month }: { month: IsoDate }): ReactNode {
         P present · A absent · C cancelled · E extra{"\n"}Dashed: unmarked · Hatched: holiday
       </Text>
       <HolidayList runs={holidayRuns} />
-      <ActivityCard />
+      {!isFirstRender && <ActivityCard />}
       {selection && <DaySheet {...selection} onClose={() => setSelection(null)} />}
     </>
   );

@@ -1,14 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { createDeferredComponent } from "../../../components/createDeferredComponent";
+import { DateRangeSheet } from "../../../components/Modals/DateRangeSheet";
 import { DateButton } from "../../../components/UI/DateButton";
 import { Column, Row } from "../../../components/UI/Layout";
 import type { DateRange } from "../../../domain/dates";
 import { useToday } from "../../../hooks/useStore";
 import { formatIsoDate } from "../../../utils/dateText";
-
-const DateRangeSheet = createDeferredComponent(
-  () => import("../../../components/Modals/DateRangeSheet"),
-);
 
 const BOUNDS = [
   { bound: "startDate", label: "From" },

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { ClassCard } from "../../../components/ClassCard";
-import { createDeferredComponent } from "../../../components/createDeferredComponent";
 import { MarkAllDialog } from "../../../components/Modals/MarkAllDialog";
+import { NoClassesState } from "../../../components/NoClassesState";
 import { Button } from "../../../components/UI/Button";
 import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { SectionHeading } from "../../../components/UI/SectionHeading";
@@ -9,15 +9,14 @@ import { getOccurrencesOn } from "../../../domain/schedule/occurrences";
 import { findSwap } from "../../../domain/schedule/schedule";
 import type { Session } from "../../../domain/schema";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useProgressiveItems } from "../../../hooks/useProgressiveRender";
 import { useActions, useAppData, useToday } from "../../../hooks/useStore";
 import { createMarkingActions } from "../../../state/actions/marking";
 import { formatWeekday } from "../../../utils/dateText";
 import { formatClassCount } from "../../../utils/plurals";
-import { NoClassesState } from "../../../components/NoClassesState";
+import { ExtraClassSheet } from "../../deferred";
 
-const ExtraClassSheet = createDeferredComponent(
-  () => import("../../../components/Modals/ExtraClassSheet"),
-);
+const VISIBLE_CARD_COUNT = 3;
 
 export function ClassList(): ReactNode {
   const navigation = useAppNavigation();
@@ -27,6 +26,7 @@ export function ClassList(): ReactNode {
   const [isMarkingAll, setIsMarkingAll] = useState(false);
   const [extraClass, setExtraClass] = useState<Session | "new" | null>(null);
   const occurrences = getOccurrencesOn(data, today);
+  const renderedOccurrences = useProgressiveItems(occurrences, VISIBLE_CARD_COUNT);
   const unmarked = occurrences.filter((occurrence) => !occurrence.session);
   const hasUnmarked = unmarked.length > 0;
   const swap = findSwap(data, today);
@@ -48,7 +48,7 @@ export function ClassList(): ReactNode {
         />
       )}
       {occurrences.length === 0 && <NoClassesState />}
-      {occurrences.map((occurrence) => (
+      {renderedOccurrences.map((occurrence) => (
         <ClassCard key={occurrence.key} occurrence={occurrence} onEditExtra={setExtraClass} />
       ))}
       <Button variant="outline" label="+ Extra class" onPress={() => setExtraClass("new")} />

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-import { createDeferredComponent } from "../../../components/createDeferredComponent";
 import { Button } from "../../../components/UI/Button";
 import { isWrappedOpen } from "../../../domain/wrapped/availability";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useStoreValue, useToday } from "../../../hooks/useStore";
-
-const WrappedBanner = createDeferredComponent(() => import("../../../components/WrappedBanner"));
+import { WrappedBanner } from "../../deferred";
 
 export function SemesterPrompts(): ReactNode {
   const navigation = useAppNavigation();
