@@ -6,6 +6,7 @@ import {
   getField,
   getText,
   openSetting,
+  openTab,
   pressButton,
 } from "./support/interactions";
 
@@ -84,4 +85,29 @@ test("a form does not offer to undo a change made before it opened", async ({ pa
   await openSetting(page, "Asha");
   await expect(getField(page, "Your name")).toBeVisible();
   await expect(getButton(page, "Undo")).toBeHidden();
+});
+
+test("every tab that was hidden during a change shows it on return", async ({ page }) => {
+  await launchApp(page, { data });
+  for (const [tabName, text] of [
+    ["Subjects", "30/40"],
+    ["Plan", /30\/42$/],
+    ["Calendar", "Activity"],
+  ]) {
+    await openTab(page, tabName);
+    await getText(page, text).waitFor();
+  }
+  await pressButton(page, /4 January: Unmarked/);
+  await pressButton(page, "Absent");
+  await pressButton(page, "Close");
+
+  for (const [tabName, text] of [
+    ["Subjects", "30/41"],
+    ["Plan", /30\/43$/],
+    ["Today", "Attend 3"],
+  ]) {
+    await openTab(page, tabName);
+    await expect(getText(page, text)).toBeVisible();
+  }
+  await expect(getButton(page, "Absent, selected")).toBeVisible();
 });

@@ -1,5 +1,4 @@
-import { useMemo } from "react";
-import { useStore } from "zustand";
+import { useCallback, useMemo, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { findSubjectSummary, type SubjectSummary } from "../domain/attendance/summary";
 import type { IsoDate } from "../domain/dates";
@@ -10,7 +9,16 @@ import type { StoreState } from "../state/store";
 import { useServices } from "./contexts";
 
 export function useStoreValue<Value>(selector: (state: StoreState) => Value): Value {
-  return useStore(useServices().store, selector);
+  const { store } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      // A hidden tab is unsubscribed, and React does not always re-read the store when it returns.
+      listener();
+      return store.subscribe(listener);
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 /** For a selector that builds an object or array: updates only when one of its fields changes. */

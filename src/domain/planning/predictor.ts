@@ -7,7 +7,7 @@ import {
 } from "../attendance/summary";
 import { addAttended, addMissed } from "../attendance/tally";
 import { listUncounted } from "../attendance/unmarked";
-import { listDates, shiftDate, type DateRange, type IsoDate } from "../dates";
+import { listDates, type DateRange, type IsoDate } from "../dates";
 import { getSessionsOn, hasEnded, sumWeightsBySubject } from "../schedule/occurrences";
 import { findHoliday, getScheduledSlots } from "../schedule/schedule";
 import { getMinimumFrom } from "../schedule/slotHistory";

@@ -13,7 +13,7 @@ import { usePalette } from "../../../hooks/usePalette";
 import { useAppData, useToday } from "../../../hooks/useStore";
 import { formatIsoDate } from "../../../utils/dateText";
 import { GridCell } from "./GridCell";
-import { CELL_PADDING, CELL_SIZE } from "./gridSizes";
+import { CELL_PADDING, GRID_CELL_LENGTH } from "./gridSizes";
 
 const HATCH_SPACING = 9;
 
@@ -40,7 +40,7 @@ export function DayColumn({ date, onSelect }: DayColumnProps): ReactNode {
           onPress={() => onSelect({ date })}
           style={styles.holiday}
         >
-          <Hatching height={data.subjects.length * CELL_SIZE - 2 * CELL_PADDING} />
+          <Hatching height={data.subjects.length * GRID_CELL_LENGTH - 2 * CELL_PADDING} />
         </Touchable>
       ) : (
         data.subjects.map((subject) => (
@@ -58,13 +58,14 @@ export function DayColumn({ date, onSelect }: DayColumnProps): ReactNode {
 }
 
 function Hatching({ height }: { height: number }): ReactNode {
-  const lineCount = Math.ceil((height + CELL_SIZE) / HATCH_SPACING);
+  const lineCount = Math.ceil((height + GRID_CELL_LENGTH) / HATCH_SPACING);
   const lines = Array.from(
     { length: lineCount },
-    (_, index) => `M0 ${index * HATCH_SPACING - CELL_SIZE}l${CELL_SIZE} ${CELL_SIZE}`,
+    (_, index) =>
+      `M0 ${index * HATCH_SPACING - GRID_CELL_LENGTH}l${GRID_CELL_LENGTH} ${GRID_CELL_LENGTH}`,
   );
   return (
-    <Svg width={CELL_SIZE} height={height}>
+    <Svg width={GRID_CELL_LENGTH} height={height}>
       <Path
         d={lines.join("")}
         stroke={usePalette().secondary}
@@ -76,6 +77,6 @@ function Hatching({ height }: { height: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { width: CELL_SIZE },
+  column: { width: GRID_CELL_LENGTH },
   holiday: { margin: CELL_PADDING, overflow: "hidden", borderRadius: RADIUS.cell },
 });

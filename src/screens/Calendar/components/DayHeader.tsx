@@ -6,7 +6,7 @@ import { getDayOfMonth, getWeekday, type IsoDate } from "../../../domain/dates";
 import type { Swap } from "../../../domain/schema";
 import { createStyleHook } from "../../../hooks/usePalette";
 import { formatIsoDate, formatWeekday } from "../../../utils/dateText";
-import { CELL_SIZE, MAX_GRID_FONT_SCALE } from "./gridSizes";
+import { GRID_CELL_LENGTH, MAX_GRID_FONT_SCALE } from "./gridSizes";
 
 interface DayHeaderProps {
   date: IsoDate;
@@ -43,7 +43,7 @@ export function DayHeader({ date, isToday, swap, onPress }: DayHeaderProps): Rea
 
 const useStyles = createStyleHook((palette) => ({
   header: {
-    height: CELL_SIZE,
+    height: GRID_CELL_LENGTH,
     alignItems: "center",
     justifyContent: "center",
     backgroundColor: palette.surface,

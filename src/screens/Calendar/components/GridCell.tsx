@@ -10,7 +10,7 @@ import { Touchable } from "../../../components/UI/Touchable";
 import type { Occurrence } from "../../../domain/schedule/occurrences";
 import { usePalette } from "../../../hooks/usePalette";
 import { createTint } from "../../../utils/colors";
-import { CELL_PADDING, CELL_SIZE } from "./gridSizes";
+import { CELL_PADDING, GRID_CELL_LENGTH } from "./gridSizes";
 
 const TILE_GAP = 2;
 
@@ -23,7 +23,7 @@ interface GridCellProps {
 }
 
 function getTileLength(tileCount: number): number {
-  return Math.floor((CELL_SIZE - 2 * CELL_PADDING - TILE_GAP * (tileCount - 1)) / tileCount);
+  return Math.floor((GRID_CELL_LENGTH - 2 * CELL_PADDING - TILE_GAP * (tileCount - 1)) / tileCount);
 }
 
 /** One subject on one date, with a tile for each of its classes. */
@@ -90,7 +90,7 @@ export function GridCell({
 
 const styles = StyleSheet.create({
   cell: {
-    height: CELL_SIZE,
+    height: GRID_CELL_LENGTH,
     flexDirection: "row",
     flexWrap: "wrap",
     gap: TILE_GAP,

@@ -10,7 +10,7 @@ import { useLayoutSize } from "../../../hooks/useLayoutSize";
 import { useAppData, useToday } from "../../../hooks/useStore";
 import { DayColumn } from "./DayColumn";
 import { DayHeader } from "./DayHeader";
-import { CELL_SIZE } from "./gridSizes";
+import { GRID_CELL_LENGTH } from "./gridSizes";
 import { SubjectColumn } from "./SubjectColumn";
 
 const MAX_WINDOW_FRACTION = 0.62;
@@ -28,7 +28,7 @@ export function MonthGrid({ month, onSelect }: MonthGridProps): ReactNode {
   const [viewport, onLayout] = useLayoutSize();
   const [scrollY] = useState(() => new Animated.Value(0));
   const dates = listDates(month, shiftDate(shiftMonth(month, 1), -1));
-  const visibleCount = Math.floor((viewport?.width ?? 0) / CELL_SIZE);
+  const visibleCount = Math.floor((viewport?.width ?? 0) / GRID_CELL_LENGTH);
 
   function renderDay(date: IsoDate): ReactNode {
     return (
@@ -71,8 +71,8 @@ export function MonthGrid({ month, onSelect }: MonthGridProps): ReactNode {
               initialNumToRender={visibleCount + 1}
               getItemLayout={(_, index) => ({
                 index,
-                length: CELL_SIZE,
-                offset: CELL_SIZE * index,
+                length: GRID_CELL_LENGTH,
+                offset: GRID_CELL_LENGTH * index,
               })}
               renderItem={({ item }) => <View>{renderDay(item)}</View>}
             />

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, SPACE } from "../../../constants/tokens";
 import type { Subject } from "../../../domain/schema";
 import { getShortNames } from "../../../domain/subjects/names";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
-import { CELL_SIZE, MAX_GRID_FONT_SCALE } from "./gridSizes";
+import { GRID_CELL_LENGTH, MAX_GRID_FONT_SCALE } from "./gridSizes";
 
 const MAX_TEXT_WIDTH = 80;
 
@@ -56,9 +56,9 @@ export function SubjectColumn({ subjects }: { subjects: Subject[] }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: MIN_TOUCH_SIZE, paddingTop: CELL_SIZE },
+  column: { minWidth: MIN_TOUCH_SIZE, paddingTop: GRID_CELL_LENGTH },
   row: {
-    height: CELL_SIZE,
+    height: GRID_CELL_LENGTH,
     flexDirection: "row",
     alignItems: "center",
     gap: 5,

@@ -1,4 +1,4 @@
-export const CELL_SIZE = 46;
+export const GRID_CELL_LENGTH = 46;
 export const CELL_PADDING = 2;
 
 /** Cells have a fixed size, so their text can grow only this far. */
