@@ -1,13 +1,7 @@
+import { updateDevSettings } from "../scripts/preview";
 import { encodeBackup } from "../src/domain/codes/backupCode";
 import { buildData, buildSlot } from "../test/builders";
-import {
-  expect,
-  launchApp,
-  readCollection,
-  readStorage,
-  test,
-  updateDevSettings,
-} from "./support/fixtures";
+import { expect, launchApp, readCollection, readStorage, test } from "./support/fixtures";
 import { fillField, getText, pressButton } from "./support/interactions";
 
 const data = buildData({ slots: [buildSlot()] });

@@ -1,13 +1,7 @@
 import sharp from "sharp";
+import { updateDevSettings } from "../scripts/preview";
 import { buildData, buildSlot, buildSubject } from "../test/builders";
-import {
-  expect,
-  launchApp,
-  resumeApp,
-  setVisibility,
-  test,
-  updateDevSettings,
-} from "./support/fixtures";
+import { expect, launchApp, resumeApp, setVisibility, test } from "./support/fixtures";
 import {
   downloadFile,
   dragBy,

@@ -8,8 +8,8 @@ export const dates = fc
   .integer({ min: -21, max: 140 })
   .map((offset) => shiftDate("2027-01-04", offset));
 
-export const texts = (maxLength: number) => fc.string({ unit: "binary", maxLength, size: "max" });
-const names = texts(40).filter((name) => name.trim() !== "");
+const createTexts = (maxLength: number) => fc.string({ unit: "binary", maxLength, size: "max" });
+const names = createTexts(40).filter((name) => name.trim() !== "");
 const weekdays = fc.integer({ min: 1, max: 7 });
 
 const sharedSlots = fc
@@ -18,8 +18,8 @@ const sharedSlots = fc
     fc.integer({ min: 1, max: 300 }),
     fc.record({
       weekday: weekdays,
-      room: fc.oneof(fc.constant("204"), texts(40)),
-      block: fc.oneof(fc.constant(""), texts(40)),
+      room: fc.oneof(fc.constant("204"), createTexts(40)),
+      block: fc.oneof(fc.constant(""), createTexts(40)),
       weight: fc.integer({ min: 1, max: 6 }),
       weeks: fc.constantFrom("all", "all", "a", "b"),
       batch: fc.constantFrom("", "", "B1", "B2"),
@@ -32,7 +32,7 @@ const sharedSlots = fc
 
 const sharedSubjects = fc.record({
   name: fc.oneof(fc.constantFrom("Operating Systems", "discrete  MATHS", "Economics"), names),
-  code: texts(8),
+  code: createTexts(8),
   color: fc.constantFrom("#B49BFF", "#94A3B8", "#123abc"),
   slots: fc.array(sharedSlots, { maxLength: 6 }),
 });
@@ -40,7 +40,7 @@ const sharedSubjects = fc.record({
 const byDate = { selector: (entry) => entry.date };
 
 export const sharedTimetables = fc.record({
-  title: texts(40),
+  title: createTexts(40),
   subjects: fc.array(sharedSubjects, { minLength: 1, maxLength: 6 }).filter(hasUniqueNames),
   calendar: fc.option(
     fc.record({

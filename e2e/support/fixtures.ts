@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { toStorageEntries } from "../../dev/samples/storeSample";
-import { DEV_SETTINGS_KEY } from "../../dev/settings";
+import { prepareLaunch, setClock, updateDevSettings } from "../../scripts/preview";
 import { COLLECTION_NAMES } from "../../src/domain/schema";
 
 export { expect };
@@ -42,42 +42,12 @@ export const test = base.extend<{ violations: string[]; secondPage: Page }>({
   },
 });
 
-export async function updateDevSettings(page: Page, changes) {
-  await page.evaluate(
-    ([key, values]) => {
-      sessionStorage.setItem(
-        key,
-        JSON.stringify({ ...JSON.parse(sessionStorage.getItem(key)), ...values }),
-      );
-    },
-    [DEV_SETTINGS_KEY, changes],
-  );
-}
-
-/** Sets the app's clock to `localTime`, from which it keeps running. */
-async function setClock(page: Page, localTime: string) {
-  const clockOffsetMs = await page.evaluate(
-    (time) => new Date(time).getTime() - Date.now(),
-    localTime,
-  );
-  await updateDevSettings(page, { clockOffsetMs });
-}
-
 /** Launches the app with `data` in storage, or as a fresh install without it. */
 export async function launchApp(
   page: Page,
   { data = null, time = "2027-01-04T08:00", settings = {}, rawEntries = [] } = {},
 ) {
-  // A document of the app's origin, on which storage can be prepared before the app starts.
-  await page.goto("/metadata.json");
-  await page.evaluate(
-    (entries) => {
-      localStorage.clear();
-      for (const [key, value] of entries) localStorage.setItem(key, value);
-    },
-    [...(data ? toStorageEntries(data) : []), ...rawEntries],
-  );
-  await setClock(page, time);
+  await prepareLaunch(page, [...(data ? toStorageEntries(data) : []), ...rawEntries], time);
   await updateDevSettings(page, settings);
   await page.goto("/");
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../constants/tokens";
 import { IconButton } from "./UI/IconButton";
-import { Column, Row } from "./UI/Layout";
-import { Text } from "./UI/Text";
+import { Row } from "./UI/Layout";
+import { TitleBlock } from "./UI/TitleBlock";
 
 interface ScreenHeaderProps {
   title: string;
@@ -18,16 +18,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
   return (
     <Row style={[styles.header, onBack && styles.withBackButton]}>
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-      <Column fill>
-        <Text role="heading" variant={onBack ? "title" : "titleLarge"}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="label" color="muted">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      <TitleBlock title={title} subtitle={subtitle} isLarge={!onBack} />
       {children}
     </Row>
   );

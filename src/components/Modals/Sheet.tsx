@@ -6,8 +6,8 @@ import { createStyleHook } from "../../hooks/usePalette";
 import { NoticeBar } from "../NoticeBar";
 import { IconButton } from "../UI/IconButton";
 import { InlineMessage } from "../UI/InlineMessage";
-import { Column, Row } from "../UI/Layout";
-import { Text } from "../UI/Text";
+import { Row } from "../UI/Layout";
+import { TitleBlock } from "../UI/TitleBlock";
 import { DiscardDialog } from "./DiscardDialog";
 import { ModalFrame } from "./ModalFrame";
 
@@ -44,16 +44,7 @@ export function Sheet({
       <NoticeBar />
       <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.md }]}>
         <Row style={styles.header}>
-          <Column fill>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="label" color="muted">
-                {subtitle}
-              </Text>
-            )}
-          </Column>
+          <TitleBlock title={title} subtitle={subtitle} />
           <IconButton icon="close" label="Close" onPress={requestClose} />
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -45,7 +45,7 @@ function createUnmarkedOccurrence(slot: Slot, date: IsoDate): Occurrence {
   return { key, subjectId, slotId, date, start, end, weight, room, block, session: null };
 }
 
-export function createRecordedOccurrence(data: AppData, session: Session): Occurrence {
+function createRecordedOccurrence(data: AppData, session: Session): Occurrence {
   const { subjectId, slotId, date, start, end, weight } = session;
   const { room = "", block = "" } = indexSlotsById(data.slots).get(slotId) ?? {};
   const key = slotId === null ? `extra ${session.id}` : `${date} ${slotId}`;

@@ -8,6 +8,8 @@ import { ChipScroller } from "../../UI/ChipScroller";
 import { Column } from "../../UI/Layout";
 import { Text } from "../../UI/Text";
 
+const VISIBLE_CHIPS_PER_ROW = 3;
+
 interface UsedTimeChipsProps {
   ranges: readonly TimeRange[];
   value: TimeRangeInput;
@@ -25,20 +27,27 @@ export function UsedTimeChips({ ranges, value, onChange }: UsedTimeChipsProps): 
   );
 
   if (rangesByLabel.size === 0) return null;
+
+  const chips = [...rangesByLabel].map(([label, range]) => (
+    <Chip
+      key={label}
+      label={label}
+      isSelected={range.start === start.value && range.end === end.value}
+      onPress={() => onChange(timeFormat.toRangeInput(range))}
+    />
+  ));
+  const firstRowLength = Math.max(VISIBLE_CHIPS_PER_ROW, Math.ceil(chips.length / 2));
+
   return (
     <Column gap="sm">
       <Text variant="caption" color="muted">
         Times you already use
       </Text>
       <ChipScroller>
-        {[...rangesByLabel].map(([label, range]) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={range.start === start.value && range.end === end.value}
-            onPress={() => onChange(timeFormat.toRangeInput(range))}
-          />
-        ))}
+        <Column>
+          <Row gap="xs">{chips.slice(0, firstRowLength)}</Row>
+          <Row gap="xs">{chips.slice(firstRowLength)}</Row>
+        </Column>
       </ChipScroller>
     </Column>
   );
