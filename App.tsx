@@ -34,7 +34,7 @@ function AppShell(): ReactNode {
   useClockUpdates();
   useReminderSync();
   useEffect(() => void store.getState().load(), [store]);
-  useEffect(() => device.systemUi.setBackgroundColor(palette.background), [device, palette]);
+  useEffect(() => device.systemUi.applyTheme(palette.name, palette.background), [device, palette]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

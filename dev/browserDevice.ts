@@ -58,7 +58,7 @@ export const browserDevice = {
   },
   systemUi: {
     hideSplash: doNothing,
-    setBackgroundColor: doNothing,
+    applyTheme: doNothing,
     openAppSettings: () => alert("On a phone, this opens Leeway's page in the system settings."),
   },
 } satisfies Device;

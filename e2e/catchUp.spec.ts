@@ -120,3 +120,28 @@ test("Monday's card answered at 00:10 is dated Monday", async ({ page }) => {
   await pressButton(page, "Present");
   expect(await readCollection(page, "sessions")).toMatchObject([{ date: "2027-01-04" }]);
 });
+
+test("a deck left open overnight gains the classes that have ended since", async ({ page }) => {
+  await launchApp(page, { data, time: WEDNESDAY });
+  await getCard(page).waitFor();
+  await resumeApp(page, SECOND_WEDNESDAY);
+  await expect(getText(page, "1 of 2 unmarked classes")).toBeVisible();
+});
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("a double tap answers one card", async ({ page }) => {
+    await page.clock.install();
+    await launchApp(page, { data, time: SECOND_WEDNESDAY });
+    const { x, y } = await getButton(page, "Present").boundingBox();
+    // With the clock paused, the taps are simultaneous however slow the machine is.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.clock.resume();
+
+    await expect(getText(page, "2 of 2 unmarked classes")).toBeVisible();
+    expect(await readCollection(page, "sessions")).toHaveLength(1);
+  });
+});

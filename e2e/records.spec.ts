@@ -188,3 +188,15 @@ test("a day in Activity opens its classes", async ({ page }) => {
   await pressButton(page, "Monday 4 January: 0 of 1 attended");
   await expect(getButton(getTopModal(page), "Absent, selected")).toBeVisible();
 });
+
+test("Update all from portal leaves a blank subject as it is", async ({ page }) => {
+  await launchApp(page, {
+    data: buildData({ subjects: [...subjects, buildSubject({ id: "art", name: "Art" })] }),
+  });
+  await openTab(page, "Subjects");
+  await pressButton(page, "Update all from portal");
+  await fillField(page.getByRole("group", { name: "Art" }), "Attended so far", "9");
+  await fillField(page.getByRole("group", { name: "Art" }), "Held so far", "10");
+  await pressButton(page, "Save numbers");
+  await expect(page.getByTestId("overall")).toContainText("39 of 50 classes");
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { App } from "../App";
 import { createMemoryReminders } from "../dev/standIns/memoryReminders";
 import { decodeBackup } from "../src/domain/codes/backupCode";
@@ -23,7 +24,7 @@ async function renderApp(localTime: string, overrides = {}) {
     clipboard: { writeText: jest.fn(async () => {}) },
     haptics: { playTap: jest.fn() },
     screenReader: { subscribe: () => () => {} },
-    systemUi: { hideSplash: jest.fn(), setBackgroundColor: jest.fn() },
+    systemUi: { hideSplash: jest.fn(), applyTheme: jest.fn() },
     ...overrides,
   };
   render(<App device={device} />);
@@ -63,8 +64,17 @@ test.each([
   ["Settings", "Opens on 23 April"],
 ])("the %s tab shows %j", async (tabName, expectedText) => {
   await renderApp("2027-01-04T08:00");
-  await pressControl(tabName, "tab");
+  await pressControl(tabName, Platform.select({ android: "tab", ios: "button" }));
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a sheet and the dialog over it close together", async () => {
+  await renderApp("2027-01-04T08:00");
+  await pressControl("+ Extra class");
+  fireEvent.changeText(screen.getByLabelText("Start"), "930");
+  await pressControl("Close");
+  await pressControl("Discard");
+  expect(screen.queryByText("Add extra class")).toBeNull();
 });
 
 test("catch-up opens at launch for an unmarked class", async () => {

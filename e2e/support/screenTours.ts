@@ -71,7 +71,8 @@ export const SCREEN_TOURS: Record<string, Tour> = {
     await pressButton(page, /^Professional Communication/);
     await inspect();
     await pressButton(page, "Update from portal");
-    await fillField(page, "Held so far", "40");
+    await fillField(page, "Attended so far", "18");
+    await fillField(page, "Held so far", "20");
     await inspect();
     await pressButton(page, "Save");
     await pressButton(page, "Edit subject");

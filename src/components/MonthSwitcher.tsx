@@ -15,6 +15,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactNod
   return (
     <Row>
       <IconButton
+        isRepeatable
         icon="chevron-back"
         label="Previous month"
         onPress={() => onChange(shiftMonth(month, -1))}
@@ -23,6 +24,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactNod
         {formatIsoDate(month, "monthYear")}
       </Text>
       <IconButton
+        isRepeatable
         icon="chevron-forward"
         label="Next month"
         onPress={() => onChange(shiftMonth(month, 1))}

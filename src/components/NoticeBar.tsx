@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
 import { RADIUS, SPACE } from "../constants/tokens";
 import { useServices } from "../hooks/contexts";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { createStyleHook } from "../hooks/usePalette";
 import { useStoreValue } from "../hooks/useStore";
 import { useUndoOffer } from "../hooks/useUndoOffer";
@@ -62,7 +62,7 @@ interface NoticeRowProps extends Notice {
 function NoticeRow({ message, tone, onDismiss, children }: NoticeRowProps): ReactNode {
   const styles = useStyles();
   const isError = tone === "error";
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <Row

@@ -33,13 +33,16 @@ export function Screen({
   const styles = useStyles();
   const { background } = usePalette();
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
   const isFocused = useIsFocused();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View
-        style={[styles.fill, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
-      >
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {header}
         <View style={styles.fill}>
           {isScrollable ? (

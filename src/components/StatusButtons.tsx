@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "../constants/tokens";
 import { STATUSES, type Status } from "../domain/schema";
 import { usePalette } from "../hooks/usePalette";
+import { useIsNarrowScreen } from "../hooks/useScreenSize";
 import { STATUS_APPEARANCE } from "./appearance";
 import { Icon } from "./UI/Icon";
 import { Text } from "./UI/Text";
 import { Touchable } from "./UI/Touchable";
-
-const MIN_WIDTH_FOR_ICONS = 360;
 
 interface StatusButtonsProps {
   status?: Status;
@@ -19,8 +18,7 @@ interface StatusButtonsProps {
 
 /** The layout never depends on `status`, so the second tap of a double tap hits the same button. */
 export function StatusButtons({ status, onSelect, children }: StatusButtonsProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcon = !useIsNarrowScreen();
   return (
     <View style={styles.row}>
       {STATUSES.map((option) => (

@@ -5,6 +5,13 @@ import type { Reminders } from "../types/device";
 /** Scheduling under an existing identifier replaces that notification, so there is never a second. */
 const REMINDER_ID = "daily-reminder";
 
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
 export const reminders: Reminders = {
   async schedule(timeHHmm) {
     // Android 13 shows the permission prompt only once a channel exists. On iOS this is a no-op.
@@ -14,6 +21,9 @@ export const reminders: Reminders = {
     });
     const { granted } = await Notifications.requestPermissionsAsync();
     if (!granted) return "denied";
+
+    // Without a handler, a notification is not shown while the app is open.
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
     const minutes = toMinutes(timeHHmm);
     await Notifications.scheduleNotificationAsync({

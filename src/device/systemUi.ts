@@ -1,10 +1,13 @@
 import { hide } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { Linking } from "react-native";
+import { Appearance, Linking } from "react-native";
 import type { SystemUi } from "../types/device";
 
 export const systemUi: SystemUi = {
   hideSplash: hide,
-  setBackgroundColor: (color) => void setBackgroundColorAsync(color),
+  applyTheme(colorScheme, backgroundColor) {
+    Appearance.setColorScheme(colorScheme);
+    void setBackgroundColorAsync(backgroundColor);
+  },
   openAppSettings: () => void Linking.openSettings(),
 };

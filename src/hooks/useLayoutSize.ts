@@ -1,7 +1,5 @@
 import { useState } from "react";
-import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
-
-const SHORT_SCREEN_HEIGHT = 680;
+import type { LayoutChangeEvent } from "react-native";
 
 interface LayoutSize {
   width: number;
@@ -19,8 +17,4 @@ export function useLayoutSize(): [LayoutSize | null, (event: LayoutChangeEvent) 
   }
 
   return [size, updateSize];
-}
-
-export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { Animated, View } from "react-native";
+import { Animated, Platform, View } from "react-native";
 import { Icon } from "../components/UI/Icon";
 import { Text } from "../components/UI/Text";
 import { Touchable } from "../components/UI/Touchable";
@@ -17,6 +17,8 @@ const TAB_ICONS = {
   Settings: "settings",
 } as const;
 
+// VoiceOver has no tab trait, and would read a tab as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 const MAX_LABEL_WIDTH = 96;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -46,7 +48,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
   const icon = TAB_ICONS[name];
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       onPress={onPress}

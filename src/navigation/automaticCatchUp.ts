@@ -1,6 +1,7 @@
 import type { InitialState } from "@react-navigation/native";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { isModalOpen } from "../components/Modals/ModalHost";
 import { listNewUnmarked } from "../domain/attendance/catchUp";
 import { useServices } from "../hooks/contexts";
 import { useAppNavigation } from "../hooks/useAppNavigation";
@@ -28,7 +29,7 @@ export function useCatchUpOnResume(): void {
       // iOS passes through "inactive" for a permission prompt, which is not the background.
       const isResumed = state === "active" && previousState !== "inactive";
       previousState = state;
-      if (!isResumed || !navigation.isFocused()) return;
+      if (!isResumed || !navigation.isFocused() || isModalOpen()) return;
 
       store.getState().refreshClock();
       if (isCatchUpDue(store.getState()))

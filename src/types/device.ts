@@ -83,7 +83,7 @@ export interface ScreenReader {
 
 export interface SystemUi {
   hideSplash(): void;
-  setBackgroundColor(color: string): void;
+  applyTheme(colorScheme: "dark" | "light", backgroundColor: string): void;
   openAppSettings(): void;
 }
 

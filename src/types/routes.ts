@@ -21,7 +21,7 @@ export type StackRoutes = {
   Timetable: undefined;
   ShareTimetable: undefined;
   ImportTimetable: undefined;
-  PortalNumbers: { subjectIds: string[] };
+  PortalNumbers: { subjectIds: string[]; followsImport?: boolean };
   /** "new" is what has ended since the last catch-up; "all" includes skipped classes. */
   CatchUp: { scope: "new" | "all" };
   Activity: undefined;

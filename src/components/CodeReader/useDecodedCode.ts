@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { BackHandler, Platform } from "react-native";
 import type { DecodeResult } from "../../domain/codes/frame";
 import { useServices } from "../../hooks/contexts";
 
@@ -9,5 +10,16 @@ export function useDecodedCode<Value>(
   const { store } = useServices();
   const [value, setValue] = useState(() => decode(store.getState().pendingCode).value);
   useEffect(() => store.getState().setPendingCode(""), [store]);
+
+  // Android's back button returns from the preview to the reader, as the header's arrow does.
+  useEffect(() => {
+    if (value === undefined || Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setValue(undefined);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [value]);
+
   return [value, setValue];
 }

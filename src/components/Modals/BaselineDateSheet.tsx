@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { shiftDate } from "../../domain/dates";
 import { useActions, useAppData, useStoreValue, useToday } from "../../hooks/useStore";
 import { createBaselineActions } from "../../state/actions/baselines";
@@ -7,9 +7,6 @@ import { BaselineDateField } from "../BaselineDateField";
 import { Button } from "../UI/Button";
 import { Text } from "../UI/Text";
 import { Sheet } from "./Sheet";
-
-/** The change often comes from a sheet, and iOS cannot present a modal while that one closes. */
-const PRESENTATION_DELAY_MS = 300;
 
 /** Asks for the date of each undated baseline whose subject has just gained past classes. */
 export function BaselineDateSheet({ subjectIds }: { subjectIds: string[] }): ReactNode {
@@ -21,18 +18,11 @@ export function BaselineDateSheet({ subjectIds }: { subjectIds: string[] }): Rea
     .filter((subject) => subjectIds.includes(subject.id))
     .map(({ name, baseAttended, baseHeld }) => `${name} (${baseAttended}/${baseHeld})`);
 
-  const [isPresented, setIsPresented] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsPresented(true), PRESENTATION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   function saveDate(): void {
     saveBaselines(subjectIds.map((subjectId) => ({ subjectId, baseline: { baseAsOf } })));
     dismissPrompt();
   }
 
-  if (!isPresented) return null;
   return (
     <Sheet
       title="Which day do your portal numbers run up to?"

@@ -28,7 +28,7 @@ export function Dialog({
   return (
     <ModalFrame title={title} position="center" onClose={onClose}>
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
           </Text>

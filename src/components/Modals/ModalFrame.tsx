@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../constants/tokens";
 import { useEasedValue } from "../../hooks/useMotion";
+import { ModalHost } from "./ModalHost";
 
 const SLIDE_DISTANCES = { bottom: 240, center: 16 };
 
@@ -13,10 +14,7 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/**
- * The backdrop, entrance and dismissal shared by Sheet and Dialog. It is open while mounted.
- * iOS presents one modal per parent, so a modal that opens over another must be its descendant.
- */
+/** The backdrop, entrance and dismissal shared by Sheet and Dialog. It is open while mounted. */
 export function ModalFrame({ title, position, onClose, children }: ModalFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const progress = useEasedValue(1, { initialValue: 0 });
@@ -26,18 +24,13 @@ export function ModalFrame({ title, position, onClose, children }: ModalFramePro
   });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalHost title={title} onClose={onClose}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <Pressable tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.viewport, styles[position], { paddingTop: insets.top + SPACE.xl }]}
       >
         <Animated.View
@@ -47,7 +40,7 @@ export function ModalFrame({ title, position, onClose, children }: ModalFramePro
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalHost>
   );
 }
 

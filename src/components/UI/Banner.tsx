@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { ColorRole } from "../../constants/palettes";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { usePalette } from "../../hooks/usePalette";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -16,9 +17,10 @@ export interface BannerProps {
 
 /** An outlined card for a verdict or a refusal. */
 export function Banner({ icon, color, title, message, children }: BannerProps): ReactNode {
+  useAnnouncement(`${title} ${message}`);
   const palette = usePalette();
   return (
-    <Card role="alert" aria-live="polite" style={{ borderWidth: 1, borderColor: palette[color] }}>
+    <Card role="alert" style={{ borderWidth: 1, borderColor: palette[color] }}>
       <Row gap="md">
         <Icon name={icon} size={28} color={color} />
         <Column fill>

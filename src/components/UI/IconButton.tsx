@@ -13,6 +13,7 @@ interface IconButtonProps {
   color?: ColorRole;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -22,12 +23,14 @@ export function IconButton({
   color,
   isFilled,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, isFilled && styles.filled]}
     >

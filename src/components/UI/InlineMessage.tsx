@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { ColorRole } from "../../constants/palettes";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
@@ -24,6 +25,7 @@ export function InlineMessage({
   icon,
   isCentered,
 }: InlineMessageProps): ReactNode {
+  useAnnouncement(tone === "error" && text);
   const { color } = TONES[tone];
   return (
     <Row

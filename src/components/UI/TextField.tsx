@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { useState, type ReactNode } from "react";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_FONT_SCALE, RADIUS, SPACE, TEXT_VARIANTS } from "../../constants/tokens";
 import { createStyleHook, usePalette } from "../../hooks/usePalette";
 import { InlineMessage } from "./InlineMessage";
@@ -11,8 +11,6 @@ export interface TextFieldProps extends Omit<TextInputProps, "onBlur" | "onFocus
   error?: string | false;
   trailing?: ReactNode;
   fill?: boolean;
-  onBlur?: () => void;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -20,7 +18,7 @@ export function TextField({
   error,
   trailing,
   fill,
-  onBlur,
+  selectTextOnFocus,
   style,
   ...props
 }: TextFieldProps): ReactNode {
@@ -41,10 +39,9 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.muted}
           onFocus={() => setHasFocus(true)}
-          onBlur={() => {
-            setHasFocus(false);
-            onBlur?.();
-          }}
+          onBlur={() => setHasFocus(false)}
+          // Android selects again when a focused field is resized, and the next key replaces the text.
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== "android"}
           style={[styles.input, style]}
           {...props}
         />

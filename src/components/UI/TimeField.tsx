@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import {
   editTimeInput,
   getMeridiem,
@@ -11,6 +12,9 @@ import { Button } from "./Button";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
+
+// Android has no number pad with a colon, so there a time is typed as "930" or "9.30".
+const KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "decimal-pad";
 
 interface TimeFieldProps {
   label: string;
@@ -37,7 +41,7 @@ export function TimeField({ label, value, onChange, error, fill }: TimeFieldProp
         value={value.text}
         error={error}
         placeholder="h:mm"
-        keyboardType="numbers-and-punctuation"
+        keyboardType={KEYBOARD_TYPE}
         autoCapitalize="none"
         selectTextOnFocus
         onChangeText={(text) => onChange(editTimeInput(value, text))}
@@ -53,7 +57,7 @@ export function TimeField({ label, value, onChange, error, fill }: TimeFieldProp
         }
       />
       {needsFormatting && (
-        <Text variant="caption" color="muted" aria-live="polite">
+        <Text variant="caption" color="muted">
           Reads as {timeFormat.formatTime(time)}
         </Text>
       )}

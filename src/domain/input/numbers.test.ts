@@ -27,3 +27,9 @@ test.each([
 ])("rejects %s attended of %s held with its cause", (attended, held, expected) => {
   expect(parseTallyInput({ attended, held }).held.error).toBe(expected);
 });
+
+test("a blank attended count is not read as 0 when held is filled in", () => {
+  expect(parseTallyInput({ attended: " ", held: "15" }).attended.error).toBe(
+    "Enter how many you attended.",
+  );
+});

@@ -24,6 +24,9 @@ export interface TallyInput {
 export function parseTallyInput(input: TallyInput): Record<keyof TallyInput, ParseResult<number>> {
   const attended = parseCount(input.attended);
   const held = parseCount(input.held);
+  if (input.attended.trim() === "" && held.isValid && held.value > 0) {
+    return { attended: rejectInput("Enter how many you attended."), held };
+  }
   if (attended.isValid && held.isValid && attended.value > held.value) {
     return { attended, held: rejectInput("Held can't be less than attended.") };
   }

@@ -20,22 +20,26 @@ export function Calendar(): ReactNode {
   const currentMonth = useStoreValue(({ data: { semester }, now }) =>
     getMonthStart(clampDate(now.date, semester.startDate, semester.endDate)),
   );
-  // An offset, so that the tab follows the date when it rolls over into a new month.
-  const [monthOffset, setMonthOffset] = useState(0);
-  const month = shiftMonth(currentMonth, monthOffset);
+  // The month that the student turned to is forgotten when the date enters a new month.
+  const [selection, setSelection] = useState({ month: currentMonth, madeIn: currentMonth });
+  const month = selection.madeIn === currentMonth ? selection.month : currentMonth;
+  const turnMonth = (step: number): void =>
+    setSelection({ month: shiftMonth(month, step), madeIn: currentMonth });
 
   const header = (
     <ScreenHeader title={formatIsoDate(month, "monthYear")}>
       <Row gap="xxs">
         <IconButton
+          isRepeatable
           icon="chevron-back"
           label="Previous month"
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => turnMonth(-1)}
         />
         <IconButton
+          isRepeatable
           icon="chevron-forward"
           label="Next month"
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => turnMonth(1)}
         />
       </Row>
     </ScreenHeader>

@@ -5,7 +5,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { SegmentedControl } from "../../components/UI/SegmentedControl";
 import type { DateRange } from "../../domain/dates";
 import type { RangePreset } from "../../domain/planning/presets";
-import { useStoreValue } from "../../hooks/useStore";
+import { useStoreValue, useToday } from "../../hooks/useStore";
 import { Predictor } from "./components/Predictor";
 import { Triage } from "./components/Triage";
 
@@ -19,6 +19,8 @@ export function Plan(): ReactNode {
   const [tool, setTool] = useState<"predictor" | "triage">("predictor");
   const [rangeSelection, setRangeSelection] = useState<RangePreset | DateRange>("nextWeek");
   const [attendableCount, setAttendableCount] = useState(1);
+  const today = useToday();
+  const isRangeOver = typeof rangeSelection !== "string" && rangeSelection.endDate < today;
 
   return (
     <Screen isTab header={<ScreenHeader title="Plan" />}>
@@ -32,7 +34,10 @@ export function Plan(): ReactNode {
         <NoSubjectsState message="With a timetable, Leeway shows what a trip or a skipped class would cost." />
       )}
       {hasSubjects && tool === "predictor" && (
-        <Predictor selection={rangeSelection} onChange={setRangeSelection} />
+        <Predictor
+          selection={isRangeOver ? "nextWeek" : rangeSelection}
+          onChange={setRangeSelection}
+        />
       )}
       {hasSubjects && tool === "triage" && (
         <Triage attendableCount={attendableCount} onChange={setAttendableCount} />

@@ -31,7 +31,7 @@ const VISIBLE_CARD_COUNT = 4;
 const EMPTY_INPUT: TallyInput = { attended: "", held: "" };
 
 export function PortalNumbers({ navigation, route }: ScreenProps<"PortalNumbers">): ReactNode {
-  const { subjectIds } = route.params;
+  const { subjectIds, followsImport = false } = route.params;
   const data = useAppData();
   const now = useNow();
   const { saveBaselines } = useActions(createBaselineActions);
@@ -79,7 +79,7 @@ export function PortalNumbers({ navigation, route }: ScreenProps<"PortalNumbers"
 
   return (
     <Screen
-      showsEarlierUndo
+      showsEarlierUndo={followsImport}
       header={
         <ScreenHeader title="Portal numbers">
           {!hasEdits && <Button variant="link" label="Skip" onPress={() => setIsFinished(true)} />}
@@ -98,7 +98,8 @@ export function PortalNumbers({ navigation, route }: ScreenProps<"PortalNumbers"
       }
     >
       <Text variant="label" color="muted">
-        Already had classes? Copy your college portal&apos;s numbers to see what you can miss.
+        Copy your college portal&apos;s numbers to see what you can miss. A subject left blank stays
+        as it is.
       </Text>
       {needsDate && <BaselineDateField subjectIds={subjectIds} value={date} onChange={setDate} />}
       {renderedSummaries.map((summary) => (

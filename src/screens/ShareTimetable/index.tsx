@@ -10,7 +10,7 @@ import { ToggleRow } from "../../components/UI/ToggleRow";
 import { getQrSettings } from "../../domain/codes/qrCapacity";
 import { createSharedTimetable } from "../../domain/codes/sharedTimetable";
 import { encodeTimetable } from "../../domain/codes/timetableCode";
-import { useIsShortScreen } from "../../hooks/useLayoutSize";
+import { useIsShortScreen } from "../../hooks/useScreenSize";
 import { useActions, useAppData, useStoreValue } from "../../hooks/useStore";
 import { createSharingActions } from "../../state/actions/sharing";
 import type { ScreenProps } from "../../types/routes";

@@ -2,20 +2,19 @@ import { useState, type ReactNode } from "react";
 import { ZONE_APPEARANCE } from "../../components/appearance";
 import { NoSubjectsState } from "../../components/NoSubjectsState";
 import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
 import { SubjectSummaryCard } from "../../components/SubjectSummaryCard";
 import { Button } from "../../components/UI/Button";
 import { ChipGroup, type Choice } from "../../components/UI/ChipGroup";
-import { IconButton } from "../../components/UI/IconButton";
 import { Column } from "../../components/UI/Layout";
 import { ScreenList } from "../../components/UI/ScreenList";
+import { computeOutlooks } from "../../domain/attendance/outlook";
 import { sortWorstFirst, summarizeSemester } from "../../domain/attendance/summary";
 import type { Zone } from "../../domain/attendance/tally";
-import { computeOutlooks } from "../../domain/attendance/outlook";
 import { groupBy } from "../../domain/collections";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppData, useToday } from "../../hooks/useStore";
 import { OverallCard } from "./components/OverallCard";
+import { SubjectsHeader } from "./components/SubjectsHeader";
 
 export function Subjects(): ReactNode {
   const navigation = useAppNavigation();
@@ -40,24 +39,7 @@ export function Subjects(): ReactNode {
     <Screen
       isTab
       isScrollable={subjects.length === 0}
-      header={
-        <ScreenHeader title="Subjects">
-          {subjects.length > 0 && (
-            <Button
-              variant="link"
-              icon="grid-outline"
-              label="Timetable"
-              onPress={() => navigation.navigate("Timetable")}
-            />
-          )}
-          <IconButton
-            isFilled
-            icon="add"
-            label="Add subject"
-            onPress={() => navigation.navigate("SubjectEditor")}
-          />
-        </ScreenHeader>
-      }
+      header={<SubjectsHeader hasSubjects={subjects.length > 0} />}
     >
       {subjects.length === 0 ? (
         <NoSubjectsState message="Add your subjects and their weekly classes, and Leeway works out what you can miss." />
@@ -76,6 +58,18 @@ export function Subjects(): ReactNode {
                 onChange={setZoneFilter}
               />
             </Column>
+          }
+          ListFooterComponent={
+            <Button
+              variant="outline"
+              icon="sync"
+              label="Update all from portal"
+              onPress={() =>
+                navigation.navigate("PortalNumbers", {
+                  subjectIds: data.subjects.map(({ id }) => id),
+                })
+              }
+            />
           }
           renderItem={({ item }) => (
             <SubjectSummaryCard

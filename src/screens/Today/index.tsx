@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { NoSubjectsState } from "../../components/NoSubjectsState";
 import { Screen } from "../../components/Screen";
-import { useStoreValue } from "../../hooks/useStore";
+import { useStoreValue, useToday } from "../../hooks/useStore";
 import { ClassList } from "./components/ClassList";
 import { GreetingHeader } from "./components/GreetingHeader";
 import { NextClassCard } from "./components/NextClassCard";
@@ -10,8 +10,10 @@ import { StatusChips } from "./components/StatusChips";
 
 export function Today(): ReactNode {
   const hasSubjects = useStoreValue((state) => state.data.subjects.length > 0);
+  const today = useToday();
+  // The key starts each day scrolled to the top.
   return (
-    <Screen isTab header={<GreetingHeader />}>
+    <Screen key={today} isTab header={<GreetingHeader />}>
       <SemesterPrompts />
       {hasSubjects ? (
         <>

@@ -10,7 +10,7 @@ import { Text } from "../../components/UI/Text";
 import { SUBJECT_COLORS } from "../../constants/subjectColors";
 import { SPACE } from "../../constants/tokens";
 import type { Summary } from "../../domain/attendance/summary";
-import { useIsShortScreen } from "../../hooks/useLayoutSize";
+import { useIsShortScreen } from "../../hooks/useScreenSize";
 import { useStoreValue } from "../../hooks/useStore";
 import type { ScreenProps } from "../../types/routes";
 import { formatCount } from "../../utils/plurals";

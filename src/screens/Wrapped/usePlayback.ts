@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { AccessibilityInfo, AppState } from "react-native";
+import { AppState } from "react-native";
 import { useDevice } from "../../hooks/contexts";
 import { CARD_PAGE_INDEX, PAGE_COUNT } from "./pages";
 
@@ -41,9 +41,6 @@ export function usePlayback(): Playback {
     );
     return () => subscription.remove();
   }, []);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`Page ${pageIndex + 1} of ${PAGE_COUNT}`);
-  }, [pageIndex]);
 
   function turnPage(step: number): void {
     if (isSharingPage) return;

@@ -4,6 +4,7 @@ import { setHolidays } from "../../domain/schedule/calendarEdits";
 import type { Occurrence } from "../../domain/schedule/occurrences";
 import type { AppData, Status } from "../../domain/schema";
 import type { DateTime } from "../../domain/times";
+import { formatClassCount } from "../../utils/plurals";
 import type { ActionContext } from "./context";
 
 export type CatchUpAnswer =
@@ -38,12 +39,17 @@ function applyAnswer(
   return data;
 }
 
+function describeAnswer(answer: CatchUpAnswer, cardCount: number): string | undefined {
+  if (answer.kind === "mark") return `${formatClassCount(cardCount)} marked ${answer.status}`;
+  return answer.kind === "holiday" ? "Holiday saved" : undefined;
+}
+
 export function createCatchUpActions({ commit, getState, device }: ActionContext): CatchUpActions {
   return {
     answerCards({ earlierCards, cards, laterCards }, answer) {
       // The deck and its own Undo button close after the last card, so the notice bar takes over.
       const undoMessage =
-        laterCards.length === 0 && answer.kind !== "skip" ? "Catch-up done" : undefined;
+        laterCards.length === 0 ? describeAnswer(answer, cards.length) : undefined;
       const isAccepted = commit(
         (data, now) => {
           const answered = applyAnswer(data, cards, answer, now);

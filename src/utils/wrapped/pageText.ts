@@ -49,7 +49,7 @@ export function getOpeningText(statistics: WrappedStatistics, privacy: Privacy):
   };
 }
 
-function describeTrend({ trend, overall, isFinal }: WrappedStatistics): string {
+function describeTrend({ trend, overall, isFinal, subjectRanking }: WrappedStatistics): string {
   const { target, zone } = overall;
   const weeksBelow = trend.filter((point) => !isOnTarget(point, target)).length;
   if (zone === "below") {
@@ -60,7 +60,9 @@ function describeTrend({ trend, overall, isFinal }: WrappedStatistics): string {
   }
   if (weeksBelow > 0)
     return `${formatCount(weeksBelow, "week")} under the line, and you climbed back out.`;
-  return trend.length > 1
+  // An update from the portal shifts the earlier weeks, so the student may have seen lower figures.
+  const isTrendAdjusted = subjectRanking.some(({ subject }) => subject.baseAsOf !== null);
+  return trend.length > 1 && !isTrendAdjusted
     ? "Not one of these weeks ended under the line."
     : `That clears your ${target}% line.`;
 }
@@ -68,7 +70,7 @@ function describeTrend({ trend, overall, isFinal }: WrappedStatistics): string {
 function describeSubjectsBelow({ subjectRanking, overall }: WrappedStatistics): string | null {
   const { length } = subjectRanking.filter((summary) => summary.zone === "below");
   if (length === 0 || overall.zone === "below") return null;
-  return `One gentle note: ${formatCount(length, "subject is under its", "subjects are under their")} own line.`;
+  return `Just so you know, ${formatCount(length, "subject is under its", "subjects are under their")} own line.`;
 }
 
 export function getTotalText(statistics: WrappedStatistics, privacy: Privacy): PageText {

@@ -5,7 +5,7 @@ import type { TimeRange } from "../../../domain/times";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
 import { Chip } from "../../UI/Chip";
 import { ChipScroller } from "../../UI/ChipScroller";
-import { Column } from "../../UI/Layout";
+import { Column, Row } from "../../UI/Layout";
 import { Text } from "../../UI/Text";
 
 const VISIBLE_CHIPS_PER_ROW = 3;

@@ -8,7 +8,8 @@ import { Text } from "../../../components/UI/Text";
 import { RADIUS, SPACE } from "../../../constants/tokens";
 import type { Occurrence } from "../../../domain/schedule/occurrences";
 import { getShortName } from "../../../domain/subjects/names";
-import { useIsShortScreen } from "../../../hooks/useLayoutSize";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
+import { useIsShortScreen } from "../../../hooks/useScreenSize";
 import { useSubjectSummary } from "../../../hooks/useStore";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
 import { formatBaselineNote, formatShare, formatStatusLine } from "../../../utils/attendanceText";
@@ -22,6 +23,8 @@ export function CardFace({ occurrence }: { occurrence: Occurrence }): ReactNode 
   const isCompact = useIsShortScreen();
   const { formatRange } = useTimeFormat();
   const summary = useSubjectSummary(occurrence.subjectId);
+  const dateText = formatIsoDate(occurrence.date, "long");
+  useAnnouncement(joinDetails(summary?.subject.name, dateText, formatRange(occurrence)));
   if (!summary) return null;
   const { subject } = summary;
   const baselineNote = formatBaselineNote(subject, occurrence.date);
@@ -29,7 +32,7 @@ export function CardFace({ occurrence }: { occurrence: Occurrence }): ReactNode 
   return (
     <LinearGradient
       accessible
-      aria-live="polite"
+
       colors={[applyOpacity(subject.color, 0.22), applyOpacity(subject.color, 0)]}
       locations={[0, 0.45]}
       style={[styles.face, { padding: isCompact ? SPACE.md : SPACE.xl }]}
@@ -44,7 +47,7 @@ export function CardFace({ occurrence }: { occurrence: Occurrence }): ReactNode 
           </Row>
         )}
         <Text variant={isCompact ? "titleSmall" : "titleLarge"}>{subject.name}</Text>
-        <Text variant="bodyStrong">{formatIsoDate(occurrence.date, "long")}</Text>
+        <Text variant="bodyStrong">{dateText}</Text>
         <Text color="muted">
           {joinDetails(
             formatRange(occurrence),

@@ -18,7 +18,7 @@ import { isInBatch } from "../../../domain/schedule/schedule";
 import { isSetupComplete } from "../../../domain/semester/initialData";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useDraft } from "../../../hooks/useDraft";
-import { useIsShortScreen } from "../../../hooks/useLayoutSize";
+import { useIsShortScreen } from "../../../hooks/useScreenSize";
 import { useActions, useAppData, useNow } from "../../../hooks/useStore";
 import { createImportActions } from "../../../state/actions/importing";
 import { formatRelativeDate } from "../../../utils/dateText";
@@ -88,7 +88,8 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
     if (!subjectIds) return;
     const hasDates = options.includesCalendar && timetable.calendar !== null;
     if (!isSetupComplete(data)) navigation.replace("Setup", { hasDates });
-    else if (subjectIds.length > 0) navigation.replace("PortalNumbers", { subjectIds });
+    else if (subjectIds.length > 0)
+      navigation.replace("PortalNumbers", { subjectIds, followsImport: true });
     else navigation.popTo("Tabs", { screen: "Subjects" });
   }
 

@@ -3,6 +3,7 @@ import { ZONE_APPEARANCE } from "../../../components/appearance";
 import { Percentage } from "../../../components/Percentage";
 import { SubjectTitle } from "../../../components/SubjectTitle";
 import { Banner } from "../../../components/UI/Banner";
+import { Button } from "../../../components/UI/Button";
 import { Card } from "../../../components/UI/Card";
 import { ChipGroup } from "../../../components/UI/ChipGroup";
 import { EmptyState } from "../../../components/UI/EmptyState";
@@ -14,6 +15,7 @@ import { listUnmarked } from "../../../domain/attendance/unmarked";
 import { countDaysBetween, getLatestDate, type DateRange } from "../../../domain/dates";
 import { predictAbsence } from "../../../domain/planning/predictor";
 import { getPresetRange, type RangePreset } from "../../../domain/planning/presets";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppData, useNow } from "../../../hooks/useStore";
 import { formatExclusions, formatVerdict } from "../../../utils/planningText";
 import { formatClassCount, formatCount } from "../../../utils/plurals";
@@ -32,6 +34,7 @@ interface PredictorProps {
 }
 
 export function Predictor({ selection, onChange }: PredictorProps): ReactNode {
+  const navigation = useAppNavigation();
   const data = useAppData();
   const now = useNow();
   if (now.date > data.semester.endDate) {
@@ -39,18 +42,17 @@ export function Predictor({ selection, onChange }: PredictorProps): ReactNode {
       <EmptyState
         icon="airplane"
         title="The semester is over"
-        message="There is nothing left to miss. Start a new semester in Settings to plan again."
-      />
+        message="There is nothing left to miss."
+      >
+        <Button label="Start new semester" onPress={() => navigation.navigate("NewSemester")} />
+      </EmptyState>
     );
   }
 
   const selectedRange =
     typeof selection === "string" ? getPresetRange(selection, data, now.date) : selection;
-  // A range picked earlier can have begun, or ended, since.
-  const range = {
-    startDate: getLatestDate(selectedRange.startDate, now.date),
-    endDate: getLatestDate(selectedRange.endDate, now.date),
-  };
+  // A range picked earlier can have begun since.
+  const range = { ...selectedRange, startDate: getLatestDate(selectedRange.startDate, now.date) };
   const prediction = predictAbsence(data, range, now);
   const { icon, color } =
     ZONE_APPEARANCE[prediction.subjects.some(({ zone }) => zone === "below") ? "below" : "safe"];

@@ -29,7 +29,12 @@ export function ContentsCard({ title, data }: { title: string; data: AppData }):
       <Text role="heading" variant="overline" color="primary">
         {title}
       </Text>
-      <Percentage summary={summarizeSemester(data).overall} />
+      <Column accessible>
+        <Text variant="caption" color="muted">
+          Overall
+        </Text>
+        <Percentage summary={summarizeSemester(data).overall} />
+      </Column>
       {Object.entries(facts).map(([label, value]) => (
         <Column key={label} accessible>
           <Text variant="caption" color="muted">

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { BaselineFields } from "../../../components/BaselineFields";
 import { Sheet } from "../../../components/Modals/Sheet";
 import { Button } from "../../../components/UI/Button";
+import { InlineMessage } from "../../../components/UI/InlineMessage";
 import { Text } from "../../../components/UI/Text";
 import { setBaselines } from "../../../domain/attendance/baseline";
 import { findSubjectSummary } from "../../../domain/attendance/summary";
@@ -27,6 +28,8 @@ export function PortalSheet({
   const baseline = parseBaselineInput(draft);
   const updates = baseline && [{ subjectId: subject.id, baseline }];
   const preview = updates && findSubjectSummary(setBaselines(data, updates), subject.id);
+  const currentHeld = findSubjectSummary(data, subject.id)?.held ?? 0;
+  const droppedCount = preview ? currentHeld - preview.held : 0;
 
   function submitForm(): void {
     setShowsErrors(true);
@@ -54,6 +57,12 @@ export function PortalSheet({
           With your records, that makes {formatFraction(preview)}:{" "}
           {formatShare(preview, preview.target)}
         </Text>
+      )}
+      {draft.counts.held !== "" && droppedCount > 0 && (
+        <InlineMessage
+          tone="warning"
+          text={`That is ${droppedCount} fewer held than you have now. Check the numbers and their day.`}
+        />
       )}
     </Sheet>
   );

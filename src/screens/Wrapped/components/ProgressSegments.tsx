@@ -11,6 +11,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { Row } from "../../../components/UI/Layout";
 import { STORY_COLORS } from "../../../constants/storyThemes";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { PAGE_COUNT } from "../pages";
 
 const PAGE_DURATION_MS = 8_000;
@@ -27,9 +28,11 @@ interface ProgressSegmentsProps {
 }
 
 export function ProgressSegments({ pageIndex, timer }: ProgressSegmentsProps): ReactNode {
+  const label = `Page ${pageIndex + 1} of ${PAGE_COUNT}`;
+  useAnnouncement(label);
   const filledCount = timer ? pageIndex : pageIndex + 1;
   return (
-    <Row accessible role="img" aria-label={`Page ${pageIndex + 1} of ${PAGE_COUNT}`} gap="xs">
+    <Row accessible role="img" aria-label={label} gap="xs">
       {Array.from({ length: PAGE_COUNT }, (_, index) => (
         <View key={index} style={styles.track}>
           {index < filledCount && <View style={styles.fill} />}
