@@ -7,6 +7,7 @@ export function ScreenList<Item>(props: FlatListProps<Item>): ReactNode {
   return (
     <FlatList
       initialNumToRender={5}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

@@ -9,6 +9,7 @@ import {
 import { MINUTES_PER_DAY, toClockTime, toMinutes, type ClockTime } from "../../domain/times";
 import { useTimeFormat } from "../../hooks/useTimeFormat";
 import { Button } from "./Button";
+import { IconButton } from "./IconButton";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
@@ -46,14 +47,7 @@ export function TimeField({ label, value, onChange, error, fill }: TimeFieldProp
         selectTextOnFocus
         onChangeText={(text) => onChange(editTimeInput(value, text))}
         trailing={
-          time !== undefined && (
-            <Button
-              variant="link"
-              label={getMeridiem(time)}
-              accessibilityLabel={`${getMeridiem(time)}, change to ${timeFormat.formatTime(toggleMeridiem(time))}`}
-              onPress={() => onChange(timeFormat.toInput(toggleMeridiem(time)))}
-            />
-          )
+          time !== undefined && <MeridiemToggle time={time} text={value.text} onChange={onChange} />
         }
       />
       {needsFormatting && (
@@ -62,5 +56,32 @@ export function TimeField({ label, value, onChange, error, fill }: TimeFieldProp
         </Text>
       )}
     </Column>
+  );
+}
+
+interface MeridiemToggleProps {
+  time: ClockTime;
+  text: string;
+  onChange: (value: TimeInput) => void;
+}
+
+/** Reads AM or PM, except beside a 24-hour time such as "14:15", where it is an icon. */
+function MeridiemToggle({ time, text, onChange }: MeridiemToggleProps): ReactNode {
+  const { formatTime, toInput } = useTimeFormat();
+  const otherTime = toggleMeridiem(time);
+  const label = `${getMeridiem(time)}, change to ${formatTime(otherTime)}`;
+  const selectOtherTime = (): void => onChange(toInput(otherTime));
+
+  if (text === time && time >= "13:00")
+    return (
+      <IconButton icon="swap-vertical" color="primary" label={label} onPress={selectOtherTime} />
+    );
+  return (
+    <Button
+      variant="link"
+      label={getMeridiem(time)}
+      accessibilityLabel={label}
+      onPress={selectOtherTime}
+    />
   );
 }

@@ -10,6 +10,7 @@ import type { GridEntry } from "./entries";
 
 export const MIN_INTERACTIVE_FONT_SIZE = 9;
 const MAX_FONT_SIZE = 11.5;
+const MAX_WRAPPED_FONT_SIZE = 10;
 const LINE_HEIGHT = 14.5;
 
 interface GridBlockProps extends PositionedEntry<GridEntry> {
@@ -52,7 +53,7 @@ export function GridBlock({
     maxLineCount: number,
   ): ReactNode {
     const maxFontSize = Math.min(MAX_FONT_SIZE * scale, frame.height * 0.8);
-    const maxHeight = maxLineCount > 1 ? 2 * maxFontSize : 0;
+    const maxHeight = maxLineCount > 1 ? 2 * MAX_WRAPPED_FONT_SIZE * scale : 0;
     const fittingSize = fitFontSize(text, { width: frame.width - gap, maxFontSize, maxHeight });
     const fontSize = Math.max(fittingSize, onPress ? MIN_INTERACTIVE_FONT_SIZE : 5 * scale);
     return (

@@ -51,9 +51,9 @@ export function WeekGrid({
   const font = { fontSize: 11 * scale, lineHeight: 14 * scale };
 
   const fittedLaneWidth = (width - GUTTER_WIDTH * scale) / sumBy(days, (day) => day.laneCount);
-  const labelWidths = entries.map(
-    (entry) => estimateTextWidth(entry.label) * MIN_INTERACTIVE_FONT_SIZE + 4,
-  );
+  const labelWidths = entries
+    .flatMap((entry) => entry.label.split(" "))
+    .map((word) => estimateTextWidth(word) * MIN_INTERACTIVE_FONT_SIZE + 4);
   const laneWidth = interaction
     ? Math.max(fittedLaneWidth, MIN_TOUCH_SIZE + 2, ...labelWidths)
     : fittedLaneWidth;

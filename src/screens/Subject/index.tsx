@@ -48,6 +48,8 @@ export function Subject({ navigation, route }: ScreenProps<"Subject">): ReactNod
     >
       <ScreenList
         data={[...sessions].reverse()}
+        // The records start below the first screenful.
+        initialNumToRender={1}
         keyExtractor={(session) => session.id}
         ListHeaderComponent={
           <Column gap="md">

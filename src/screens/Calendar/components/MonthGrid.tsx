@@ -69,6 +69,7 @@ export function MonthGrid({ month, onSelect }: MonthGridProps): ReactNode {
               // Today is the last whole column, after the days that most likely need a correction.
               initialScrollIndex={Math.max(0, dates.indexOf(today) + 1 - visibleCount)}
               initialNumToRender={visibleCount + 1}
+              windowSize={5}
               getItemLayout={(_, index) => ({
                 index,
                 length: GRID_CELL_LENGTH,
