@@ -143,6 +143,16 @@ test("a code with dates sets the semester on a first run", async ({ page }) => {
   });
 });
 
+test("an import on a first run can be undone from Welcome", async ({ page }) => {
+  await openImportOnFreshInstall(page);
+  await fillField(page, "Code", code);
+  await pressButton(page, "Add 11 subjects");
+  await getField(page, "Your name").waitFor();
+  await pressButton(page, "Back");
+  await pressButton(page, "Undo");
+  expect(await readCollection(page, "subjects")).toEqual([]);
+});
+
 test("an unticked subject is left out of the code", async ({ page }) => {
   await openShareScreen(page);
   await pressButton(page, /^All 11 subjects/);

@@ -105,8 +105,8 @@ export function Timetable({ navigation }: ScreenProps<"Timetable">): ReactNode {
         }}
       />
       <Text variant="caption" color="muted" align="center">
+        Tap a class to edit it, or an empty place to add one.{"\n"}
         {joinDetails(
-          "Tap a class to edit it, or an empty place to add one",
           entries.some((entry) => entry.isHighlighted) && "Ringed: next class",
           entries.some((entry) => entry.isFaint) && "Dashed: another batch, or about to end",
           slots.some((slot) => slot.weeks !== "all") && `${ALTERNATE_WEEKS_SIGN}: alternate weeks`,

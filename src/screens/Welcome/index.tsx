@@ -29,7 +29,7 @@ export function Welcome({ navigation }: ScreenProps<"Welcome">): ReactNode {
   const subjectCount = useStoreValue((state) => state.data.subjects.length);
   const isShortScreen = useIsShortScreen();
   return (
-    <Screen>
+    <Screen showsEarlierUndo>
       <Column align="center" justify="center" style={styles.hero}>
         <LogoMark size={isShortScreen ? 72 : 128} />
         <Text role="heading" variant="figureLarge" color="primary">

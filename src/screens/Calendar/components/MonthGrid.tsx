@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { Animated, FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { DaySelection } from "../../../components/Modals/DaySheet";
 import { Card } from "../../../components/UI/Card";
@@ -30,9 +30,9 @@ export function MonthGrid({ month, onSelect }: MonthGridProps): ReactNode {
   const dates = listDates(month, shiftDate(shiftMonth(month, 1), -1));
   const visibleCount = Math.floor((viewport?.width ?? 0) / GRID_CELL_LENGTH);
 
-  function renderDay(date: IsoDate): ReactNode {
+  function renderDay(date: IsoDate): ReactElement {
     return (
-      <>
+      <View>
         <Animated.View style={[styles.header, { transform: [{ translateY: scrollY }] }]}>
           <DayHeader
             date={date}
@@ -42,7 +42,7 @@ export function MonthGrid({ month, onSelect }: MonthGridProps): ReactNode {
           />
         </Animated.View>
         <DayColumn date={date} onSelect={onSelect} />
-      </>
+      </View>
     );
   }
 
@@ -75,7 +75,7 @@ export function MonthGrid({ month, onSelect }: MonthGridProps): ReactNode {
                 length: GRID_CELL_LENGTH,
                 offset: GRID_CELL_LENGTH * index,
               })}
-              renderItem={({ item }) => <View>{renderDay(item)}</View>}
+              renderItem={({ item }) => renderDay(item)}
             />
           )}
         </Column>
