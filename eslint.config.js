@@ -66,6 +66,7 @@ module.exports = defineConfig([
         "error",
         { zones: [...layerZones, { target: "./src", from: ["./dev", "./test", "./e2e"] }] },
       ],
+      curly: ["error", "multi-line"],
       "no-nested-ternary": "error",
       "no-restricted-globals": [
         "error",

@@ -16,7 +16,7 @@ export function CodeBox({ code }: { code: string }): ReactNode {
     <Row style={styles.box}>
       <Text
         aria-hidden
-        testID="text-code"
+
         variant="caption"
         color="muted"
         numberOfLines={1}

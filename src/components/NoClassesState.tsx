@@ -13,8 +13,9 @@ export function NoClassesState(): ReactNode {
 
   function getMessage(): string {
     if (today > endDate) return "The semester is over. Your records are all still here.";
-    if (!data.slots.some(isOpenSlot))
+    if (!data.slots.some(isOpenSlot)) {
       return "Add your weekly classes in the timetable and they appear here.";
+    }
     if (today < startDate) return `Classes begin on ${formatIsoDate(startDate, "long")}.`;
     return "Nothing is on your timetable. Enjoy the day.";
   }

@@ -32,8 +32,9 @@ export function useCatchUpOnResume(): void {
       if (!isResumed || !navigation.isFocused() || isModalOpen()) return;
 
       store.getState().refreshClock();
-      if (isCatchUpDue(store.getState()))
+      if (isCatchUpDue(store.getState())) {
         navigation.navigate(CATCH_UP_ROUTE.name, CATCH_UP_ROUTE.params);
+      }
     });
     return () => subscription.remove();
   }, [navigation, store]);

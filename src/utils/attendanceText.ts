@@ -33,8 +33,9 @@ export function formatStatusLine(summary: StatusLineInput, { isBrief = false } =
     isWeighted ? formatCount(count, "period") : String(count);
 
   if (held === 0) return "No classes yet";
-  if (isOnTarget(summary, target))
+  if (isOnTarget(summary, target)) {
     return `Can miss ${formatPeriods(countSafeMisses(summary, target))}`;
+  }
   const periodCount = countPeriodsToRecover(summary, target);
   if (periodCount === null) return "Can't reach 100%";
   return `Attend ${formatPeriods(periodCount)}${isBrief ? "" : " to recover"}`;

@@ -19,8 +19,9 @@ export function formatGreeting(name: string, time: ClockTime): string {
 export function formatCountdown({ startDate, endDate }: DateRange, today: IsoDate): string {
   if (today > endDate) return "Ended";
   if (today === endDate) return "Last day";
-  if (today < startDate)
+  if (today < startDate) {
     return `Starts in ${formatCount(countDaysBetween(today, startDate), "day")}`;
+  }
   return `${formatCount(countDaysBetween(today, endDate), "day")} left`;
 }
 

@@ -72,9 +72,9 @@ export function CodeReader<Value>({
   async function readFile(): Promise<void> {
     const file = await files.pickFile();
     if (!file) return;
-    if (file.byteCount > LIMITS.inflatedBytes)
+    if (file.byteCount > LIMITS.inflatedBytes) {
       showRefusal({ cause: "tooLarge", source: "file", text: "" });
-    else submitText(await file.readText(), "file");
+    } else submitText(await file.readText(), "file");
   }
 
   function reportFailure(read: Promise<void>, sourceName: string): void {

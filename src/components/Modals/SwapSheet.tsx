@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { getWeekday, WEEKDAYS, type IsoDate, type Weekday } from "../../domain/dates";
 import { getSessionsOn } from "../../domain/schedule/occurrences";
-import { findHoliday, findSwap } from "../../domain/schedule/schedule";
+import { findHoliday, getTimetableWeekday } from "../../domain/schedule/schedule";
 import { useActions, useAppData } from "../../hooks/useStore";
 import { createCalendarActions } from "../../state/actions/calendar";
 import { formatIsoDate, formatWeekday } from "../../utils/dateText";
@@ -16,7 +16,7 @@ export function SwapSheet({ date, onClose }: { date: IsoDate; onClose: () => voi
   const data = useAppData();
   const { saveSwap } = useActions(createCalendarActions);
   const ownWeekday = getWeekday(date);
-  const currentWeekday = findSwap(data, date)?.weekday ?? ownWeekday;
+  const currentWeekday = getTimetableWeekday(data, date);
   const recordCount = getSessionsOn(data, date).length;
 
   function selectWeekday(weekday: Weekday): void {

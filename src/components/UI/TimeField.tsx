@@ -72,10 +72,11 @@ function MeridiemToggle({ time, text, onChange }: MeridiemToggleProps): ReactNod
   const label = `${getMeridiem(time)}, change to ${formatTime(otherTime)}`;
   const selectOtherTime = (): void => onChange(toInput(otherTime));
 
-  if (text === time && time >= "13:00")
+  if (text === time && time >= "13:00") {
     return (
       <IconButton icon="swap-vertical" color="primary" label={label} onPress={selectOtherTime} />
     );
+  }
   return (
     <Button
       variant="link"

@@ -1,7 +1,8 @@
 import { updateById } from "../collections";
 import { shiftDate, toIsoDate, type IsoDate } from "../dates";
 import { hasEnded, listUnrecorded, sumWeightsBySubject } from "../schedule/occurrences";
-import type { AppData, Session, Subject } from "../schema";
+import type { AppData, Subject } from "../schema";
+import { getSubjectSessions } from "../subjects/lookup";
 import type { DateTime } from "../times";
 import { tallySessions } from "./tally";
 
@@ -22,10 +23,9 @@ export function mayBeInBaseline(
 }
 
 /** True when the subject's baseline counts classes that have no session. */
-export function hasUnrecordedClasses(subject: Subject, sessions: readonly Session[]): boolean {
-  if (subject.baseHeld === 0) return false;
-  const covered = sessions.filter(
-    ({ subjectId, date }) => subjectId === subject.id && isInBaseline(subject, date),
+export function hasUnrecordedClasses(data: AppData, subject: Subject): boolean {
+  const covered = getSubjectSessions(data, subject.id).filter(({ date }) =>
+    isInBaseline(subject, date),
   );
   return tallySessions(covered).held < subject.baseHeld;
 }
@@ -45,12 +45,16 @@ export function setBaselines(data: AppData, updates: readonly BaselineUpdate[]):
   );
 }
 
-/** True when an undated baseline could count one of the subject's classes a second time. */
-export function hasClassHistory(data: AppData, subjectId: string, now: DateTime): boolean {
+/** True when an undated baseline could count a class of any of the subjects a second time. */
+export function hasClassHistory(
+  data: AppData,
+  subjectIds: readonly string[],
+  now: DateTime,
+): boolean {
   return (
-    data.sessions.some((session) => session.subjectId === subjectId) ||
+    subjectIds.some((subjectId) => getSubjectSessions(data, subjectId).length > 0) ||
     listUnrecorded(data, data.semester.startDate, now.date).some(
-      (occurrence) => occurrence.subjectId === subjectId && hasEnded(occurrence, now),
+      (occurrence) => subjectIds.includes(occurrence.subjectId) && hasEnded(occurrence, now),
     )
   );
 }

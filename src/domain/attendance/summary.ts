@@ -1,6 +1,7 @@
 import { groupBy, memoizeByReference } from "../collections";
 import { isInBatch, isOpenSlot } from "../schedule/schedule";
 import type { AppData, Subject } from "../schema";
+import { getSubjectSessions } from "../subjects/lookup";
 import { isInBaseline } from "./baseline";
 import {
   addTallies,
@@ -33,14 +34,13 @@ export interface SemesterSummary {
 
 /** The one source of every attendance figure on every screen. */
 export const summarizeSemester = memoizeByReference((data: AppData): SemesterSummary => {
-  const sessionsBySubject = groupBy(data.sessions, (session) => session.subjectId);
   const slotsBySubject = groupBy(
     data.slots.filter((slot) => isOpenSlot(slot) && isInBatch(slot, data.semester.batch)),
     (slot) => slot.subjectId,
   );
 
   const subjects = data.subjects.map((subject): SubjectSummary => {
-    const sessions = sessionsBySubject.get(subject.id) ?? [];
+    const sessions = getSubjectSessions(data, subject.id);
     const slots = slotsBySubject.get(subject.id) ?? [];
     const tally = addTallies(
       { attended: subject.baseAttended, held: subject.baseHeld },

@@ -30,8 +30,9 @@ export function createTableSchema<const Cells extends v.TupleItems>(
     v.check((columns) => columns.every((column) => column.length === columns[0]?.length)),
     v.transform((columns): unknown => {
       const rowCount = columns[0]?.length ?? 0;
-      if (rowCount > maxRowCount)
+      if (rowCount > maxRowCount) {
         throw new SizeLimitError(`rowCount ${rowCount} exceeds ${maxRowCount}`);
+      }
       return transposeTable(columns);
     }),
     v.array(v.strictTuple(cellSchemas)),
@@ -40,8 +41,9 @@ export function createTableSchema<const Cells extends v.TupleItems>(
 
 export function getItemAt<Item>(items: readonly Item[], index: number): Item {
   const item = items[index];
-  if (item === undefined)
+  if (item === undefined) {
     throw new RangeError(`index ${index} is outside a list of ${items.length}`);
+  }
   return item;
 }
 

@@ -1,9 +1,9 @@
 import type { SharedSubject, SharedTimetable } from "../codes/sharedTimetable";
-import { getLatestDate, type IsoDate } from "../dates";
+import type { IsoDate } from "../dates";
 import { attachMatchingSessions } from "../schedule/attachSessions";
 import { setStudentBatch } from "../schedule/batches";
 import { listOpenSlots } from "../schedule/slotDrafts";
-import { addSlot, endSlot, patchSlot } from "../schedule/slotEdits";
+import { addSlot, endSlot, patchSlot, replaceSlot } from "../schedule/slotEdits";
 import { getEffectiveDate, skipEndedToday } from "../schedule/slotHistory";
 import type { AppData } from "../schema";
 import { isSetupComplete } from "../semester/initialData";
@@ -78,11 +78,10 @@ function importSlotChanges(
     }
 
     const { before, after } = change;
-    if (haveSameSchedule(before, after) && startDate <= now.date)
+    if (haveSameSchedule(before, after) && startDate <= now.date) {
       return patchSlot(updated, before.id, after);
-    const effectiveDate = getEffectiveDate(data, [before], getLatestDate(startDate, before.from));
-    const from = skipEndedToday(effectiveDate, [before, after], now);
-    return addSlot(endSlot(updated, before, from), subjectId, { ...after, from }, now.date);
+    }
+    return replaceSlot(updated, before, { ...after, from: before.from }, now, startDate);
   }, data);
 }
 
@@ -129,8 +128,9 @@ export function applyImport(
         : importSlotChanges(updated, comparison.subject.id, comparison.changes, startDate, now);
   }
   if (options.mode === "replace") {
-    for (const removal of listRemovals(data, timetable))
+    for (const removal of listRemovals(data, timetable)) {
       updated = applyRemoval(updated, removal, startDate);
+    }
   }
   updated = attachMatchingSessions(data, setStudentBatch(updated, options.batch, startDate));
 

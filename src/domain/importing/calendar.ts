@@ -1,9 +1,9 @@
 import type { SharedCalendar } from "../codes/sharedTimetable";
 import { removeDuplicates } from "../collections";
-import { getWeekday, type IsoDate } from "../dates";
+import type { IsoDate } from "../dates";
 import { setHolidays, setSwap } from "../schedule/calendarEdits";
 import { getSessionsOn } from "../schedule/occurrences";
-import { findHoliday, findSwap } from "../schedule/schedule";
+import { findHoliday, getTimetableWeekday } from "../schedule/schedule";
 import type { AppData } from "../schema";
 import { setSemesterDates } from "../semester/settings";
 
@@ -14,7 +14,7 @@ function findNewEntries(
   return {
     holidays: calendar.holidays.filter(({ date }) => !findHoliday(data, date)),
     swaps: calendar.swaps.filter(
-      ({ date, weekday }) => weekday !== (findSwap(data, date)?.weekday ?? getWeekday(date)),
+      ({ date, weekday }) => weekday !== getTimetableWeekday(data, date),
     ),
   };
 }
@@ -32,7 +32,8 @@ export function importCalendar(data: AppData, calendar: SharedCalendar): AppData
   const isImportable = ({ date }: { date: IsoDate }): boolean => !conflictingDates.includes(date);
 
   let updated = setSemesterDates(data, calendar);
-  for (const { date, name } of holidays.filter(isImportable))
+  for (const { date, name } of holidays.filter(isImportable)) {
     updated = setHolidays(updated, [date], name);
+  }
   return swaps.filter(isImportable).reduce(setSwap, updated);
 }

@@ -2,6 +2,7 @@ import type { SharedSlot, SharedSubject, SharedTimetable } from "../codes/shared
 import { sortBy } from "../collections";
 import { listOpenSlots } from "../schedule/slotDrafts";
 import type { AppData, Slot, Subject } from "../schema";
+import { getSubjectSessions } from "../subjects/lookup";
 import { findSubjectByName } from "../subjects/names";
 
 export type SlotChange =
@@ -71,8 +72,9 @@ function findProbableDuplicate(data: AppData, shared: SharedSubject): Subject | 
 export function compareTimetable(data: AppData, timetable: SharedTimetable): SubjectComparison[] {
   return timetable.subjects.map((shared) => {
     const subject = findSubjectByName(data.subjects, shared.name);
-    if (!subject)
+    if (!subject) {
       return { kind: "new", shared, probableDuplicate: findProbableDuplicate(data, shared) };
+    }
     const changes = diffSlots(listOpenSlots(data, subject.id), shared.slots);
     return { kind: changes.length > 0 ? "changed" : "same", shared, subject, changes };
   });
@@ -90,8 +92,7 @@ export function listRemovals(data: AppData, timetable: SharedTimetable): Subject
     .filter((subject) => !findSubjectByName(timetable.subjects, subject.name))
     .map((subject) => ({
       subject,
-      hasAttendance:
-        subject.baseHeld > 0 || data.sessions.some((session) => session.subjectId === subject.id),
+      hasAttendance: subject.baseHeld > 0 || getSubjectSessions(data, subject.id).length > 0,
     }))
     .filter(
       ({ subject, hasAttendance }) => !hasAttendance || listOpenSlots(data, subject.id).length > 0,

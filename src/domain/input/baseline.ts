@@ -25,7 +25,7 @@ export function createBaselineInput(
   const { baseAttended = 0, baseHeld = 0, baseAsOf = null } = subject ?? {};
   return {
     saved: { baseAttended, baseHeld, baseAsOf },
-    hasHistory: subject !== undefined && hasClassHistory(data, subject.id, now),
+    hasHistory: subject !== undefined && hasClassHistory(data, [subject.id], now),
     counts:
       baseHeld === 0
         ? { attended: "", held: "" }

@@ -68,8 +68,9 @@ export function parseSubjectInput(
   const baseline = parseBaselineInput(input.baseline);
 
   const errors = { name: name.error, code: code.error, target: target.error };
-  if (!name.isValid || !code.isValid || !target.isValid || !baseline)
+  if (!name.isValid || !code.isValid || !target.isValid || !baseline) {
     return { fields: null, errors };
+  }
   const fields = {
     name: name.value,
     code: code.value,

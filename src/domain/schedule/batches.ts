@@ -35,8 +35,9 @@ export function setStudentBatch(data: AppData, batch: string, startDate: IsoDate
   for (const slot of labelledSlots) {
     const subjectSlots = labelledSlots.filter(({ subjectId }) => subjectId === slot.subjectId);
     const date = getEffectiveDate(data, subjectSlots, startDate);
-    if (slot.batch === batch)
+    if (slot.batch === batch) {
       updated = patchSlot(updated, slot.id, { from: getLatestDate(date, slot.from) });
+    }
     if (slot.batch === data.semester.batch) updated = splitAtBatchChange(updated, slot, date);
   }
   return updateSemester(updated, { batch });

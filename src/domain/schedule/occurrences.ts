@@ -52,7 +52,11 @@ function createRecordedOccurrence(data: AppData, session: Session): Occurrence {
   return { key, subjectId, slotId, date, start, end, weight, room, block, session };
 }
 
-function listUnmarkedSlots(date: IsoDate, slots: Slot[], sessions: Session[]): Occurrence[] {
+function createUnmarkedOccurrences(
+  date: IsoDate,
+  slots: Slot[],
+  sessions: Session[],
+): Occurrence[] {
   return slots
     .filter((slot) => !sessions.some((session) => session.slotId === slot.id))
     .map((slot) => createUnmarkedOccurrence(slot, date));
@@ -64,7 +68,7 @@ function mergeOccurrences(
   slots: Slot[],
   sessions: Session[],
 ): Occurrence[] {
-  const unmarked = listUnmarkedSlots(date, slots, sessions);
+  const unmarked = createUnmarkedOccurrences(date, slots, sessions);
   const recorded = sessions.map((session) => createRecordedOccurrence(data, session));
   return sortBy([...unmarked, ...recorded], ({ start, end, key }) => start + end + key);
 }
@@ -77,7 +81,7 @@ export function getOccurrencesOn(data: AppData, date: IsoDate): Occurrence[] {
 /** The scheduled classes without a session, in time order. Both bounds are inclusive. */
 export function listUnrecorded(data: AppData, startDate: IsoDate, endDate: IsoDate): Occurrence[] {
   return listDates(startDate, endDate).flatMap((date) =>
-    listUnmarkedSlots(date, getScheduledSlots(data, date), getSessionsOn(data, date)),
+    createUnmarkedOccurrences(date, getScheduledSlots(data, date), getSessionsOn(data, date)),
   );
 }
 
@@ -113,7 +117,8 @@ export function hasEnded({ date, end }: Occurrence, now: DateTime): boolean {
 
 export function sumWeightsBySubject(occurrences: readonly Occurrence[]): Map<string, number> {
   const totals = new Map<string, number>();
-  for (const { subjectId, weight } of occurrences)
+  for (const { subjectId, weight } of occurrences) {
     totals.set(subjectId, (totals.get(subjectId) ?? 0) + weight);
+  }
   return totals;
 }

@@ -1,5 +1,5 @@
 import { groupBy, memoizeByReference, sortBy } from "../collections";
-import { countDaysBetween, getWeekday, type IsoDate } from "../dates";
+import { countDaysBetween, getWeekday, type IsoDate, type Weekday } from "../dates";
 import type { AppData, Holiday, Slot, Swap } from "../schema";
 
 /** The Monday of an "a" week. Stored data and codes depend on this value. */
@@ -33,6 +33,11 @@ export function findSwap(data: AppData, date: IsoDate): Swap | undefined {
   return data.swaps.find((swap) => swap.date === date);
 }
 
+/** The weekday whose timetable `date` follows: its own, unless it is swapped. */
+export function getTimetableWeekday(data: AppData, date: IsoDate): Weekday {
+  return findSwap(data, date)?.weekday ?? getWeekday(date);
+}
+
 /**
  * The one definition of which classes fall on a date, in time order.
  * `ignoreFrom` also returns the slots that would run had they been created earlier.
@@ -45,8 +50,7 @@ export function getScheduledSlots(
   const { startDate, endDate, batch } = data.semester;
   if (date < startDate || date > endDate || findHoliday(data, date)) return [];
 
-  const weekday = findSwap(data, date)?.weekday ?? getWeekday(date);
-  const slots = indexSlotsByWeekday(data.slots).get(weekday) ?? [];
+  const slots = indexSlotsByWeekday(data.slots).get(getTimetableWeekday(data, date)) ?? [];
   return slots.filter(
     (slot) =>
       (ignoreFrom || slot.from === null || slot.from <= date) &&

@@ -98,15 +98,28 @@ export function getEditScopes(
   return [];
 }
 
-/** The first date of an edit with the scope "future". */
+/** The first date on which `fields` can take the place of `slot`, from `requestedDate` on. */
 export function getChangeDate(
   data: AppData,
   slot: Slot,
   fields: SlotFields,
   now: DateTime,
+  requestedDate = now.date,
 ): IsoDate {
-  const requestedDate = skipEndedToday(getLatestDate(now.date, fields.from), [slot, fields], now);
-  return getEffectiveDate(data, [slot], requestedDate);
+  const effectiveDate = getEffectiveDate(data, [slot], getLatestDate(requestedDate, fields.from));
+  return skipEndedToday(effectiveDate, [slot, fields], now);
+}
+
+/** Ends `slot` and starts one with `fields` on their change date. */
+export function replaceSlot(
+  data: AppData,
+  slot: Slot,
+  fields: SlotFields,
+  now: DateTime,
+  requestedDate = now.date,
+): AppData {
+  const from = getChangeDate(data, slot, fields, now, requestedDate);
+  return addSlot(endSlot(data, slot, from), slot.subjectId, { ...fields, from }, now.date);
 }
 
 function correctSessions(
@@ -135,10 +148,7 @@ export function editSlot(
   const scopes = getEditScopes(data, slot, fields, now.date);
   const isCorrection = scope === "always" && scopes.includes("always");
 
-  if (scopes.length > 0 && !isCorrection) {
-    const from = getChangeDate(data, slot, fields, now);
-    return addSlot(endSlot(data, slot, from), slot.subjectId, { ...fields, from }, now.date);
-  }
+  if (scopes.length > 0 && !isCorrection) return replaceSlot(data, slot, fields, now);
 
   const from =
     fields.from === slot.from ? slot.from : clampFrom(fields.from, getMinimumFrom(data, slot));

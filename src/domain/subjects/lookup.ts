@@ -1,9 +1,17 @@
-import { memoizeByReference } from "../collections";
-import type { AppData, Subject } from "../schema";
+import { groupBy, memoizeByReference } from "../collections";
+import type { AppData, Session, Subject } from "../schema";
 
 const indexSubjectsById = memoizeByReference(
   (subjects: Subject[]) => new Map(subjects.map((subject) => [subject.id, subject])),
 );
+
+const indexSessionsBySubject = memoizeByReference((sessions: Session[]) =>
+  groupBy(sessions, (session) => session.subjectId),
+);
+
+export function getSubjectSessions(data: AppData, subjectId: string): readonly Session[] {
+  return indexSessionsBySubject(data.sessions).get(subjectId) ?? [];
+}
 
 export function findSubject(data: AppData, subjectId: string): Subject | undefined {
   return indexSubjectsById(data.subjects).get(subjectId);

@@ -75,7 +75,7 @@ export function computeWrappedStatistics(
   const subjectRanking = subjects
     .filter((summary) => summary.held > 0)
     .sort((left, right) => countMissed(right) - countMissed(left) || compareShares(left, right));
-  const isPartial = data.subjects.some((subject) => hasUnrecordedClasses(subject, sessions));
+  const isPartial = data.subjects.some((subject) => hasUnrecordedClasses(data, subject));
 
   return {
     profile,

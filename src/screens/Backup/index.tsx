@@ -17,8 +17,9 @@ import { joinDetails } from "../../utils/lists";
 import { formatCount } from "../../utils/plurals";
 
 function describeQrContent({ text, qr }: BackupCodes): string {
-  if (qr === null)
+  if (qr === null) {
     return "This backup is too big for one QR, which holds about one semester. Use the text code or the file.";
+  }
   if (qr === text) return "On the other phone, open Restore backup and scan this.";
   return "To fit, the QR leaves out your photo and the times of your edits. The text code and the file hold everything.";
 }

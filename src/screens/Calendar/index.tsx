@@ -53,8 +53,9 @@ export function Calendar(): ReactNode {
     />
   );
 
-  if (mode === "holidays")
+  if (mode === "holidays") {
     return <HolidayMode month={month} header={header} modeSwitch={modeSwitch} />;
+  }
   return (
     <Screen isTab header={header}>
       {modeSwitch}

@@ -6,8 +6,9 @@ import { ImportPreview } from "./components/ImportPreview";
 
 export function ImportTimetable(): ReactNode {
   const [timetable, setTimetable] = useDecodedCode(decodeTimetable);
-  if (timetable)
+  if (timetable) {
     return <ImportPreview timetable={timetable} onBack={() => setTimetable(undefined)} />;
+  }
   return (
     <CodeReader
       title="Import timetable"

@@ -40,7 +40,7 @@ export function PortalNumbers({ navigation, route }: ScreenProps<"PortalNumbers"
     updateDraft: updateInputs,
     hasEdits,
   } = useDraft<Record<string, TallyInput>>({});
-  const [needsDate] = useState(() => subjectIds.some((id) => hasClassHistory(data, id, now)));
+  const [needsDate] = useState(() => hasClassHistory(data, subjectIds, now));
   const [date, setDate] = useState(shiftDate(now.date, -1));
   const [showsErrors, setShowsErrors] = useState(false);
   const [isFinished, setIsFinished] = useState(false);

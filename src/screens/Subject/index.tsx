@@ -11,6 +11,7 @@ import { ScreenList } from "../../components/UI/ScreenList";
 import { SectionHeading } from "../../components/UI/SectionHeading";
 import { sortBy } from "../../domain/collections";
 import type { IsoDate } from "../../domain/dates";
+import { getSubjectSessions } from "../../domain/subjects/lookup";
 import { useAppData, useSubjectSummary } from "../../hooks/useStore";
 import type { ScreenProps } from "../../types/routes";
 import { OutlookCard } from "./components/OutlookCard";
@@ -27,10 +28,7 @@ export function Subject({ navigation, route }: ScreenProps<"Subject">): ReactNod
   if (!summary) return null;
 
   const { subject } = summary;
-  const sessions = sortBy(
-    data.sessions.filter((session) => session.subjectId === subjectId),
-    ({ date, start }) => date + start,
-  );
+  const sessions = sortBy(getSubjectSessions(data, subjectId), ({ date, start }) => date + start);
 
   return (
     <Screen

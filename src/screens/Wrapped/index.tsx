@@ -30,13 +30,14 @@ export function Wrapped({ navigation, route }: ScreenProps<"Wrapped">): ReactNod
     if (hasStory && !isArchived) markWrappedSeen();
   }, [hasStory, isArchived, markWrappedSeen]);
 
-  if (statistics)
+  if (statistics) {
     return (
       <StoryPlayer
         statistics={statistics}
         unmarked={{ count: unmarkedCount, onPress: openCatchUp }}
       />
     );
+  }
   return (
     <Screen header={<ScreenHeader title="Semester Wrapped" onBack={navigation.goBack} />}>
       <EmptyState

@@ -4,8 +4,8 @@ import { setHolidays } from "../../domain/schedule/calendarEdits";
 import type { Occurrence } from "../../domain/schedule/occurrences";
 import type { AppData, Status } from "../../domain/schema";
 import type { DateTime } from "../../domain/times";
-import { formatClassCount } from "../../utils/plurals";
 import type { ActionContext } from "./context";
+import { describeMarks } from "./marking";
 
 export type CatchUpAnswer =
   { kind: "mark"; status: Status } | { kind: "holiday"; name: string } | { kind: "skip" };
@@ -30,17 +30,18 @@ function applyAnswer(
   now: DateTime,
 ): AppData {
   if (answer.kind === "mark") return markOccurrences(data, cards, answer.status, now);
-  if (answer.kind === "holiday")
+  if (answer.kind === "holiday") {
     return setHolidays(
       data,
       cards.map((card) => card.date),
       answer.name,
     );
+  }
   return data;
 }
 
 function describeAnswer(answer: CatchUpAnswer, cardCount: number): string | undefined {
-  if (answer.kind === "mark") return `${formatClassCount(cardCount)} marked ${answer.status}`;
+  if (answer.kind === "mark") return describeMarks(cardCount, answer.status);
   return answer.kind === "holiday" ? "Holiday saved" : undefined;
 }
 

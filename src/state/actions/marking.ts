@@ -19,6 +19,10 @@ export interface MarkingActions {
   deleteRecord(sessionId: string): void;
 }
 
+export function describeMarks(classCount: number, status: Status): string {
+  return `${formatClassCount(classCount)} marked ${status}`;
+}
+
 export function createMarkingActions({ commit, device }: ActionContext): MarkingActions {
   function commitMarks(
     occurrences: readonly Occurrence[],
@@ -35,7 +39,7 @@ export function createMarkingActions({ commit, device }: ActionContext): Marking
   return {
     markClass: (occurrence, status) => commitMarks([occurrence], status),
     markClasses: (occurrences, status) =>
-      commitMarks(occurrences, status, `${formatClassCount(occurrences.length)} marked ${status}`),
+      commitMarks(occurrences, status, describeMarks(occurrences.length, status)),
     saveExtraClass: (extra, sessionId) =>
       commit((data, now) =>
         sessionId ? updateExtraClass(data, sessionId, extra, now) : addExtraClass(data, extra, now),

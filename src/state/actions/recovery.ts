@@ -15,14 +15,16 @@ export function createRecoveryActions({
   return {
     async retryLoad() {
       await getState().load();
-      if (getState().failedLoad)
+      if (getState().failedLoad) {
         showNotice("It still can't be read. Nothing was changed.", "error");
+      }
     },
     keepReadableData() {
       const isSemesterLost = getState().failedLoad?.unreadableNames.includes("semester");
       commit((readableData) => readableData, { isReplacement: true });
-      if (isSemesterLost)
+      if (isSemesterLost) {
         showNotice("Your semester's dates were lost. Check them in Settings.", "error");
+      }
     },
     resetData() {
       commit((_, now) => createInitialData(now.date), { isReplacement: true });

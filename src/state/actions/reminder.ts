@@ -34,8 +34,9 @@ export function createReminderActions({
     }
     const result = await device.reminders.schedule(reminderTime).catch(() => "failed");
     getState().setReminderDenied(result === "denied");
-    if (result === "denied")
+    if (result === "denied") {
       disableReminder("The daily reminder is off: it needs your permission.");
+    }
     if (result === "failed") disableReminder("Could not set the reminder. Try again.");
   }
 

@@ -57,17 +57,20 @@ function describeHighlight(highlight: Highlight, target: number, privacy: Privac
 function listTiles(statistics: WrappedStatistics, privacy: Privacy): CardTile[] {
   const { mostMissed, bestDay, absentMinutes, presentMinutes, longestStreak } = statistics;
   const tiles: CardTile[] = [];
-  if (mostMissed)
+  if (mostMissed) {
     tiles.push({
       label: "Most missed",
       value: privacy.hidesSubjects ? "Top secret" : mostMissed.subject.name,
     });
+  }
   if (bestDay) tiles.push({ label: "Best day", value: formatWeekday(bestDay.weekday) });
   if (absentMinutes > 0) tiles.push({ label: "Hours saved", value: formatHours(absentMinutes) });
-  else if (presentMinutes > 0)
+  else if (presentMinutes > 0) {
     tiles.push({ label: "Hours in class", value: formatHours(presentMinutes) });
-  if (longestStreak > 0)
+  }
+  if (longestStreak > 0) {
     tiles.push({ label: "Longest streak", value: formatClassCount(longestStreak) });
+  }
   return tiles;
 }
 

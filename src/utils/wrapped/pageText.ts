@@ -58,8 +58,9 @@ function describeTrend({ trend, overall, isFinal, subjectRanking }: WrappedStati
       : "Every class left still counts.";
     return `That is under your ${target}% line. ${encouragement}`;
   }
-  if (weeksBelow > 0)
+  if (weeksBelow > 0) {
     return `${formatCount(weeksBelow, "week")} under the line, and you climbed back out.`;
+  }
   // An update from the portal shifts the earlier weeks, so the student may have seen lower figures.
   const isTrendAdjusted = subjectRanking.some(({ subject }) => subject.baseAsOf !== null);
   return trend.length > 1 && !isTrendAdjusted
@@ -97,8 +98,9 @@ function describeBestSubject(
   { subjectRanking, bestAttended }: WrappedStatistics,
   privacy: Privacy,
 ): string {
-  if (subjectRanking.length === 1)
+  if (subjectRanking.length === 1) {
     return "It was your only subject with classes, so it had no competition.";
+  }
   if (
     !bestAttended ||
     subjectRanking.every((summary) => compareShares(summary, bestAttended) === 0)
@@ -115,13 +117,14 @@ function describeBestSubject(
 export function getMostMissedText(statistics: WrappedStatistics, privacy: Privacy): PageText {
   const { mostMissed } = statistics;
   const label = appendSoFar("Most missed", statistics);
-  if (!mostMissed)
+  if (!mostMissed) {
     return {
       label,
       lead: "You missed",
       figure: "Nothing",
       caption: "No absence to rank, so here is what you attended.",
     };
+  }
   return {
     label,
     figure: privacy.hidesSubjects ? "One subject" : mostMissed.subject.name,

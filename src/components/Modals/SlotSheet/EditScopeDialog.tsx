@@ -3,6 +3,7 @@ import type { IsoDate } from "../../../domain/dates";
 import type { EditScope } from "../../../domain/schedule/slotEdits";
 import { useToday } from "../../../hooks/useStore";
 import { formatIsoDate } from "../../../utils/dateText";
+import { joinSentences } from "../../../utils/lists";
 import { Dialog } from "../Dialog";
 
 const SCOPE_BUTTONS = {
@@ -33,7 +34,7 @@ export function EditScopeDialog({
   return (
     <Dialog
       title="When does this change apply?"
-      message={sentences.filter(Boolean).join(" ")}
+      message={joinSentences(...sentences)}
       actions={scopes.map((scope) => ({ ...SCOPE_BUTTONS[scope], onPress: () => onSelect(scope) }))}
       onClose={onClose}
     />

@@ -19,10 +19,11 @@ export function RecordsMode({ month }: { month: IsoDate }): ReactNode {
     (run) => run.endDate >= month && run.startDate < shiftMonth(month, 1),
   );
 
-  if (subjects.length === 0)
+  if (subjects.length === 0) {
     return (
       <NoSubjectsState message="Every class of the month appears here, one row for each subject." />
     );
+  }
   return (
     <>
       <MonthGrid key={month + today} month={month} onSelect={setSelection} />

@@ -67,6 +67,11 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
   const changes = accepted.flatMap((comparison) =>
     comparison.kind === "new" ? [] : comparison.changes,
   );
+  const movesClassMidWeek =
+    getWeekday(options.startDate) !== 1 &&
+    changes.some(
+      (change) => change.kind === "changed" && change.before.weekday !== change.after.weekday,
+    );
 
   const batches = listBatches(accepted.flatMap(({ shared }) => shared.slots));
   const [isBatchAnswered, setIsBatchAnswered] = useState(batches.includes(options.batch));
@@ -88,9 +93,9 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
     if (!subjectIds) return;
     const hasDates = options.includesCalendar && timetable.calendar !== null;
     if (!isSetupComplete(data)) navigation.replace("Setup", { hasDates });
-    else if (subjectIds.length > 0)
+    else if (subjectIds.length > 0) {
       navigation.replace("PortalNumbers", { subjectIds, followsImport: true });
-    else navigation.popTo("Tabs", { screen: "Subjects" });
+    } else navigation.popTo("Tabs", { screen: "Subjects" });
   }
 
   return (
@@ -148,7 +153,7 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
       <RemovalList removals={removals} />
       <SubjectComparisons
         comparisons={comparisons}
-        sessions={data.sessions}
+        data={data}
         excludedNames={options.excludedNames}
         onChange={(excludedNames) => updateOptions({ excludedNames })}
       />
@@ -159,12 +164,9 @@ export function ImportPreview({ timetable, onBack }: ImportPreviewProps): ReactN
         options={options}
         onChange={updateOptions}
       />
-      {getWeekday(options.startDate) !== 1 &&
-        changes.some(
-          (change) => change.kind === "changed" && change.before.weekday !== change.after.weekday,
-        ) && (
-          <InlineMessage text="A class that moves to another day mid-week can fall twice in that week, or not at all. Start on a Monday to avoid that." />
-        )}
+      {movesClassMidWeek && (
+        <InlineMessage text="A class that moves to another day mid-week can fall twice in that week, or not at all. Start on a Monday to avoid that." />
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,8 @@ import { Text } from "../../../components/UI/Text";
 import { ToggleRow } from "../../../components/UI/ToggleRow";
 import { SPACE } from "../../../constants/tokens";
 import type { SubjectComparison } from "../../../domain/importing/compare";
-import type { Session } from "../../../domain/schema";
+import type { AppData } from "../../../domain/schema";
+import { getSubjectSessions } from "../../../domain/subjects/lookup";
 import { useTimeFormat } from "../../../hooks/useTimeFormat";
 import { describeSlotChanges, formatSubjectDays } from "../../../utils/importText";
 import { formatCount } from "../../../utils/plurals";
@@ -22,14 +23,14 @@ const REPLACE_CHOICES = [
 
 interface SubjectComparisonsProps {
   comparisons: readonly SubjectComparison[];
-  sessions: readonly Session[];
+  data: AppData;
   excludedNames: readonly string[];
   onChange: (excludedNames: string[]) => void;
 }
 
 export function SubjectComparisons({
   comparisons,
-  sessions,
+  data,
   excludedNames,
   onChange,
 }: SubjectComparisonsProps): ReactNode {
@@ -44,7 +45,7 @@ export function SubjectComparisons({
   function renderChangedSubject(comparison: SubjectComparison): ReactNode {
     if (comparison.kind !== "changed") return null;
     const { shared, subject, changes } = comparison;
-    const recordCount = sessions.filter((session) => session.subjectId === subject.id).length;
+    const recordCount = getSubjectSessions(data, subject.id).length;
     return (
       <Card key={shared.name}>
         <Row>

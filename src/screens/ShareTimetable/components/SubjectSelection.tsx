@@ -24,9 +24,9 @@ export function SubjectSelection({ excludedIds, onChange }: SubjectSelectionProp
   if (subjects.length === 1) return null;
 
   function toggleSubject(subjectId: string, isIncluded: boolean): void {
-    if (!isIncluded && included.length === 1)
+    if (!isIncluded && included.length === 1) {
       showNotice("A code needs at least one subject.", "error");
-    else onChange(toggleItem(excludedIds, subjectId));
+    } else onChange(toggleItem(excludedIds, subjectId));
   }
 
   return (

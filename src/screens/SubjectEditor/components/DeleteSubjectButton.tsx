@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Dialog } from "../../../components/Modals/Dialog";
 import { Button } from "../../../components/UI/Button";
 import type { Subject } from "../../../domain/schema";
+import { getSubjectSessions } from "../../../domain/subjects/lookup";
 import { useActions, useAppData } from "../../../hooks/useStore";
 import { createSubjectActions } from "../../../state/actions/subjects";
 import { formatCount } from "../../../utils/plurals";
@@ -12,10 +13,10 @@ interface DeleteSubjectButtonProps {
 }
 
 export function DeleteSubjectButton({ subject, onDeleted }: DeleteSubjectButtonProps): ReactNode {
-  const { sessions } = useAppData();
+  const data = useAppData();
   const { removeSubject } = useActions(createSubjectActions);
   const [isConfirming, setIsConfirming] = useState(false);
-  const recordCount = sessions.filter((session) => session.subjectId === subject.id).length;
+  const recordCount = getSubjectSessions(data, subject.id).length;
 
   function confirmDeletion(): void {
     removeSubject(subject);

@@ -39,8 +39,9 @@ export function useEntranceProgress(
 
 /** On a canvas that is not animated, shows the effect's final state. */
 export function Entrance({ effect = "rise", delayMs = 0, ...props }: EntranceProps): ReactNode {
-  if (useCanvas().isAnimated)
+  if (useCanvas().isAnimated) {
     return <AnimatedEntrance effect={effect} delayMs={delayMs} {...props} />;
+  }
   return effect === "fadeOut" ? null : <View {...props} />;
 }
 

@@ -17,8 +17,9 @@ const FILL_DURATION_MS = 1_400;
 export function DayGrid({ statistics, width, height }: ChartProps): ReactNode {
   const { weeks, semester } = statistics;
   const { accent, scale } = useCanvas();
-  if (statistics.weekdays.length === 0)
+  if (statistics.weekdays.length === 0) {
     return <IconEmblem icon="school" width={width} height={height} />;
+  }
 
   const weekdays = getWorkingWeek(statistics.weekdays.map((tally) => tally.weekday));
   const columnWidth = Math.min(width / weeks.length, 44 * scale);
@@ -31,8 +32,9 @@ export function DayGrid({ statistics, width, height }: ChartProps): ReactNode {
   };
 
   function getFill({ attended, held }: ActivityDay): ViewStyle {
-    if (held === 0)
+    if (held === 0) {
       return { borderWidth: scale, borderColor: applyOpacity(STORY_COLORS.text, 0.25) };
+    }
     return {
       backgroundColor:
         attended === 0 ? STORY_COLORS.panel : applyOpacity(accent, (attended / held) ** 1.3),

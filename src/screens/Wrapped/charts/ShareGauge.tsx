@@ -21,8 +21,9 @@ export function ShareGauge({
   height,
 }: ChartProps): ReactNode {
   const { accent, scale } = useCanvas();
-  if (privacy.hidesPercentage)
+  if (privacy.hidesPercentage) {
     return <IconEmblem icon="lock-closed" width={width} height={height} />;
+  }
 
   const size = Math.min(0.8 * width, height);
   const arcLength = (CIRCUMFERENCE * getPlotPercentage(overall)) / 100;

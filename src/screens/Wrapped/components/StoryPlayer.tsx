@@ -45,10 +45,11 @@ export function StoryPlayer({ statistics, unmarked }: StoryPlayerProps): ReactNo
   const format = isCard ? cardFormat : "story";
 
   function renderImage(width: number): ReactNode {
-    if (isCard)
+    if (isCard) {
       return (
         <SummaryCard width={width} format={format} statistics={statistics} privacy={privacy} />
       );
+    }
     return (
       <ImageCanvas width={width} designWidth={PAGE_WIDTH} format={format} theme={theme}>
         <StoryPage pageIndex={pageIndex} statistics={statistics} privacy={privacy} />
