@@ -1,5 +1,7 @@
+import { readFile } from "node:fs/promises";
 import { updateDevSettings } from "../scripts/preview";
 import { encodeBackup } from "../src/domain/codes/backupCode";
+import { updateProfile } from "../src/domain/semester/settings";
 import { buildData, buildSlot } from "../test/builders";
 import { expect, launchApp, readCollection, readStorage, test } from "./support/fixtures";
 import { fillField, getText, pressButton } from "./support/interactions";
@@ -38,4 +40,15 @@ test("a backup can be restored from the notice", async ({ page }) => {
   await fillField(page, "Code", encodeBackup(data).text);
   await pressButton(page, "Restore");
   await expect(getText(page, "Morning, Asha")).toBeVisible();
+});
+
+test("a QR backup restored from the notice keeps the readable photo", async ({ page }) => {
+  const photoUri = `data:image/png;base64,${await readFile("assets/splash-icon.png", "base64")}`;
+  const withPhoto = updateProfile(data, { photoUri });
+  await launchApp(page, { data: withPhoto, rawEntries });
+  await pressButton(page, "Restore backup");
+  await fillField(page, "Code", encodeBackup(withPhoto).qr);
+  await pressButton(page, "Replace and restore");
+  await getText(page, "Backup restored").waitFor();
+  expect((await readCollection(page, "profile")).photoUri).toBe(photoUri);
 });

@@ -122,6 +122,18 @@ describe("with subjects that are not in the code", () => {
     ).toHaveLength(1);
   });
 
+  test("Replace keeps a class of theirs that ended earlier today", () => {
+    const evening = buildNow("2027-01-18", "20:00");
+    const options = {
+      ...createImportOptions(data, evening.date),
+      mode: "replace",
+      excludedNames: ["Ethics"],
+    };
+    expect(
+      getOccurrencesOn(applyImport(data, timetable, options, evening), evening.date),
+    ).toMatchObject([{ subjectId: "os" }]);
+  });
+
   test("Replace removes only those without attendance", () => {
     const { subjects } = importInto(data, timetable, { mode: "replace" });
     expect(subjects.map(({ name }) => name)).toEqual(["Operating Systems", "Ethics"]);

@@ -65,11 +65,12 @@ function importSlotChanges(
 
   return changes.reduce((updated, change) => {
     if (change.kind === "removed") {
-      return endSlot(updated, change.before, skipEndedToday(startDate, [change.before], now));
+      return endSlot(updated, change.before, skipEndedToday(data, startDate, [change.before], now));
     }
     if (change.kind === "added") {
       // An added slot can be the other half of a class that was split, so it waits for those too.
       const from = skipEndedToday(
+        data,
         getEffectiveDate(data, replacedSlots, startDate),
         [change.after],
         now,
@@ -89,12 +90,14 @@ function applyRemoval(
   data: AppData,
   { subject, hasAttendance }: SubjectRemoval,
   startDate: IsoDate,
+  now: DateTime,
 ): AppData {
   if (!hasAttendance) return deleteSubject(data, subject.id);
-  return listOpenSlots(data, subject.id).reduce(
-    (updated, slot) => endSlot(updated, slot, startDate),
-    data,
-  );
+  const changes = listOpenSlots(data, subject.id).map((before): SlotChange => ({
+    kind: "removed",
+    before,
+  }));
+  return importSlotChanges(data, subject.id, changes, startDate, now);
 }
 
 function importDates(
@@ -129,7 +132,7 @@ export function applyImport(
   }
   if (options.mode === "replace") {
     for (const removal of listRemovals(data, timetable)) {
-      updated = applyRemoval(updated, removal, startDate);
+      updated = applyRemoval(updated, removal, startDate, now);
     }
   }
   updated = attachMatchingSessions(data, setStudentBatch(updated, options.batch, startDate));

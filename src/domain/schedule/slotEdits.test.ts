@@ -42,6 +42,19 @@ describe("editSlot", () => {
     expect(listUnmarked(edited, tuesdayEvening)).toEqual([]);
   });
 
+  test("a class that has ended on a swapped day keeps its time on that day", () => {
+    const saturdayEvening = buildNow("2027-01-23", "18:00");
+    const swapped = { ...data, swaps: [{ date: saturdayEvening.date, weekday: 1 }] };
+    const edited = editSlot(
+      swapped,
+      slot,
+      { ...slot, start: "15:00", end: "15:50" },
+      "future",
+      saturdayEvening,
+    );
+    expect(getOccurrencesOn(edited, saturdayEvening.date)).toMatchObject([{ start: "09:00" }]);
+  });
+
   test("a correction updates the slot's sessions", () => {
     expect(getFractions(editSlot(data, slot, { ...slot, weight: 2 }, "always", now))).toEqual([
       "6/6",

@@ -107,7 +107,7 @@ export function getChangeDate(
   requestedDate = now.date,
 ): IsoDate {
   const effectiveDate = getEffectiveDate(data, [slot], getLatestDate(requestedDate, fields.from));
-  return skipEndedToday(effectiveDate, [slot, fields], now);
+  return skipEndedToday(data, effectiveDate, [slot, fields], now);
 }
 
 /** Ends `slot` and starts one with `fields` on their change date. */

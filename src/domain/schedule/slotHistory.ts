@@ -1,8 +1,8 @@
-import { getLatestDate, getWeekday, listDates, shiftDate, type IsoDate } from "../dates";
+import { getLatestDate, listDates, shiftDate, type IsoDate } from "../dates";
 import type { AppData, Slot } from "../schema";
 import type { DateTime } from "../times";
 import { doSlotsOverlap, type SlotTiming } from "./overlaps";
-import { getScheduledSlots } from "./schedule";
+import { getScheduledSlots, getTimetableWeekday } from "./schedule";
 
 /** The date of the last session of any of `slots`, or null when they have none. */
 export function getLastSessionDate(data: AppData, slots: readonly Slot[]): IsoDate | null {
@@ -24,12 +24,13 @@ export function getEffectiveDate(
 
 /** `date`, or tomorrow when it is today and one of `slots` has already had its class today. */
 export function skipEndedToday(
+  data: AppData,
   date: IsoDate,
   slots: readonly SlotTiming[],
   now: DateTime,
 ): IsoDate {
   const hasEndedToday = slots.some(
-    ({ weekday, end }) => weekday === getWeekday(now.date) && end <= now.time,
+    ({ weekday, end }) => weekday === getTimetableWeekday(data, now.date) && end <= now.time,
   );
   return date === now.date && hasEndedToday ? shiftDate(date, 1) : date;
 }

@@ -25,7 +25,7 @@ export function RestorePreview({ backup, onBack }: RestorePreviewProps): ReactNo
   const hasOwnData = isSetupComplete(replacedData) || replacedData.subjects.length > 0;
 
   function confirmRestore(): void {
-    const { name, photoUri } = data.profile;
+    const { name, photoUri } = replacedData.profile;
     const keepsPhoto = !backup.isComplete && backup.data.profile.name === name;
     restoreBackup(keepsPhoto ? updateProfile(backup.data, { photoUri }) : backup.data);
     // Before setup there are no tabs to return to: the navigator replaces its screens by itself.
